@@ -61,7 +61,7 @@ export function watchHold(setAt: number, toneAt: number): HoldWatch {
       // phone look moved. So the reading itself must also have changed.
       if (!settled || at <= stillAt) {
         settled = sample;
-      } else if (distance(sample, settled) > CONFIRM_G / 2) {
+      } else if (distance(sample, settled) > CONFIRM_G) {
         unsettled = true;
       }
       return unsettled && lastMotionAt > stillAt;

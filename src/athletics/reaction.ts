@@ -8,11 +8,11 @@ import {
 } from './motion';
 import {findOnset, LINK_MS} from './onset';
 import {
+  allowedGap,
   between,
   BLIND_MS,
   longestGap,
   MIN_RATE_HZ,
-  ONSET_GAP_MS,
   rateOf,
   record,
   type Recording,
@@ -112,7 +112,7 @@ function onsetOf(confirmedAt: number, start: Start): number {
 
 /** `forgivenAt` is the last movement of the rise into "set", if there was one. */
 function judgeAfterTone(start: Start, forgivenAt: number | null): Judgement {
-  const {samples, toneAt} = start;
+  const {samples, setAt, toneAt} = start;
   const isBlindUntil = (at: number) =>
     longestGap(samples, toneAt - BASELINE_MS, toneAt) > BASELINE_MS / 2 ||
     longestGap(samples, toneAt, at) > BLIND_MS;
@@ -122,7 +122,8 @@ function judgeAfterTone(start: Start, forgivenAt: number | null): Judgement {
     const onsetAt = onsetOf(push.at, start);
     const seenAt = (samples.find(({at}) => at > onsetAt) ?? push).at;
     return isBlindUntil(seenAt) ||
-      longestGap(samples, onsetAt - LINK_MS, seenAt) > ONSET_GAP_MS
+      longestGap(samples, onsetAt - LINK_MS, seenAt) >
+        allowedGap(between(samples, setAt, toneAt))
       ? untimed('sensor_gap')
       : judgeOnset(onsetAt, start);
   }

@@ -8,9 +8,6 @@ export const STAMP_SLACK_MS = 5;
 /** A silence of the sensor in which a whole movement could hide. */
 export const BLIND_MS = 100;
 
-/** The longest gap beside an onset: one lost sample at 100 Hz, none at 50. */
-export const ONSET_GAP_MS = 28;
-
 export interface Recording {
   /** Finite readings with rising stamps. */
   samples: Sample[];
@@ -56,6 +53,10 @@ export function intervalOf(samples: readonly {at: number}[]): number {
 /** Whole Hz. NaN without two samples. */
 export const rateOf = (samples: readonly Sample[]) =>
   Math.round(1000 / intervalOf(samples));
+
+/** The longest gap beside an onset: one lost sample at 100 Hz, none at 50. */
+export const allowedGap = (samples: readonly Sample[]) =>
+  Math.max(25, 1.75 * intervalOf(samples));
 
 /** The longest stretch of a period in which no sample was taken. */
 export function longestGap(

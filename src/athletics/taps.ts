@@ -1,6 +1,6 @@
 import {baselineBefore, CONFIRM_G, motionOf, STIR_G} from './motion';
 import {RING_OUT_MS, roundMs, TONE_LENGTH_MS} from './reaction';
-import {between, ONSET_GAP_MS} from './stamps';
+import {allowedGap, between} from './stamps';
 import {median} from './statistics';
 import type {Range, Sample} from './types';
 
@@ -81,7 +81,7 @@ export function timeTap(
   })) {
     if (g > thresholdG) {
       const isNew = at >= toneAt + beatBeginsMs && at - movedAt > STILL_MS;
-      if (isNew && at - previousAt <= ONSET_GAP_MS) {
+      if (isNew && at - previousAt <= allowedGap(samples)) {
         return tapAt(roundMs((previousAt + at) / 2 - toneAt));
       }
       movedAt = at;
