@@ -12,12 +12,12 @@ import {createListeners} from './listeners';
 import type {Settings, Sound} from './script';
 import type {ScriptedBlocks} from './scriptedBlocks';
 
-export const LINE_MS = 400;
-const CUE_MS: Record<Cue, number> = {
+const LINE_MS = 400;
+export const CUE_MS: Record<Cue, number> = {
   tone: TONE_LENGTH_MS,
-  recall: 600,
-  marks: 400,
-  set: 200,
+  recall: 230,
+  marks: 800,
+  set: 400,
 };
 const LOG_LENGTH = 200;
 

@@ -43,8 +43,12 @@ type Report = (countIn: number, taps: readonly Tap[]) => Promise<void>;
 
 /** Starts the beat, and returns the way to wait for each tone in turn. */
 function startBeat(run: Run, route: Route) {
-  let lastAt = run.clock.now();
-  const schedule = () => scheduleTone(run, (lastAt += BEAT_MS), route);
+  let lastAt = -Infinity;
+  function schedule() {
+    // After a very long stall the beat resumes; it does not catch up.
+    lastAt = Math.max(lastAt, run.clock.now()) + BEAT_MS;
+    return scheduleTone(run, lastAt, route);
+  }
   const pending = Array.from({length: BEATS_AHEAD}, schedule);
   return () => {
     const toneReport = pending.shift() ?? schedule();
@@ -115,7 +119,12 @@ export function runCalibration(
     }
     await report(COUNT_IN_BEATS, []);
     const sensor = await run.act(() => openSensor(run));
-    await sensor.reach(run.clock.now() + SETTLE_MS);
+    const settledAt = run.clock.now() + SETTLE_MS;
+    // One stall could make every sample so far late, so wait for a prompt one.
+    await sensor.until(
+      ({at}) => at >= settledAt && sensor.fault() !== 'sensor_clock',
+      settledAt,
+    );
     const fault = (await output.isOpen) ? sensor.fault() : 'no_tone_time';
     return fault ? {untimed: fault} : collectTaps(run, sensor, route, report);
   });

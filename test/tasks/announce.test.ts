@@ -1,0 +1,31 @@
+import {announce, soundTest} from '../../src/tasks/start/announce';
+import {createRig, line, LINES, NOTHING_HELD} from './startRig';
+
+test.each([
+  ['speaks', ['False start']],
+  ['fails', []],
+  ['hangs', []],
+] as const)('an announcement ends when the voice %s', async (voice, heard) => {
+  const rig = createRig({voice});
+  await rig.finish(announce(rig.device, line('Tjuvstart', 'False start')));
+  expect(rig.heard()).toEqual(heard);
+  expect(rig.held()).toEqual(NOTHING_HELD);
+});
+
+test('the sound test plays both commands and then the tone', async () => {
+  const rig = createRig();
+  await rig.finish(soundTest(rig.device, LINES).done);
+  expect(rig.heard()).toEqual(['On your marks', 'Set', 'tone cue']);
+  expect(rig.held()).toEqual(NOTHING_HELD);
+});
+
+test('a sound test that is stopped plays no more', async () => {
+  const rig = createRig();
+  const {done, stop} = soundTest(rig.device, LINES);
+  await rig.clock.advance(100);
+  stop();
+  await done;
+  expect(rig.held()).toEqual(NOTHING_HELD);
+  await rig.clock.advance(10_000);
+  expect(rig.heard()).toEqual(['On your marks']);
+});
