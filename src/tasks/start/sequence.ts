@@ -30,7 +30,7 @@ export {isTimedRoute} from './output';
 export type {AbortCause} from './run';
 export type {Line} from './sounds';
 
-const SET_HOLD_MS: Range = {min: 1500, max: 2500};
+export const SET_HOLD_MS: Range = {min: 1500, max: 2500};
 
 export interface StartOptions {
   placementS: number;
