@@ -54,6 +54,11 @@ export function createTimeline() {
 
   /** In place and from the back, so that an old page moves few entries. */
   function mergeIn(sorted: readonly Entry[]) {
+    if (sorted.length === 1) {
+      // A save moves the whole list, which the engine does faster than a loop.
+      list.splice(placeOf(sorted[0]!), 0, ...sorted);
+      return;
+    }
     let end = list.length;
     sorted.forEach(entry => list.push(entry));
     for (let shift = sorted.length; shift > 0; shift--) {

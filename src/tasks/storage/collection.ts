@@ -7,7 +7,7 @@ import {
   type PageState,
 } from './pages';
 import {findLastPage, REACH, withinReachOf} from './pageSearch';
-import {fillPage, storable} from './pageText';
+import {encodePage, fillPage, storable} from './pageText';
 
 /** Returns the row itself to leave it, another to replace it, null to drop it. */
 export type Edit<Row> = (row: Row) => Row | null;
@@ -30,6 +30,8 @@ export function createCollection<Row extends Identified>(
   let endIsCertain = false;
   /** Indexes that wait for their first read, the newest at the end. */
   const unloaded: number[] = [];
+  /** Spares the next save from encoding the whole page again. */
+  let appended: {rows: readonly Row[]; text: string} | undefined;
 
   async function findEnd() {
     if (endIsCertain) {
@@ -81,6 +83,11 @@ export function createCollection<Row extends Identified>(
     }
   }
 
+  const textOf = (page: Page<Row>) =>
+    page.rows === appended?.rows
+      ? appended.text
+      : encodePage(page.rows, page.extras);
+
   async function append(fresh: Row[]) {
     let waiting = fresh;
     for (let index = Math.max(last, 0); waiting.length > 0; index++) {
@@ -90,11 +97,11 @@ export function createCollection<Row extends Identified>(
       const page = await (index > last ? pages.peek : pages.load)(index);
       // Reading a page again can show that an earlier attempt had landed.
       waiting = waiting.filter(row => !holds(row.id));
-      const {taken, text} = fillPage(page, waiting);
+      const {taken, text} = fillPage(textOf(page), waiting);
       if (page.state === 'sound' && taken > 0) {
-        const added = waiting.splice(0, taken);
+        appended = {rows: page.rows.concat(waiting.splice(0, taken)), text};
         endIsCertain &&= index === last;
-        await pages.write(page, page.rows.concat(added), text);
+        await pages.write(page, appended.rows, text);
         last = Math.max(last, index);
       } else if (page.rows.length > 0) {
         last = Math.max(last, index);

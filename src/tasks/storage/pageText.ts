@@ -23,28 +23,30 @@ export function storable<Row>(schema: v.GenericSchema<Row>, row: unknown): Row {
   return row;
 }
 
+const PAGE_END = '\n]}';
+
 /** JSON with a row on each line, so that damage costs only the lines it hits. */
-export function encodePage(lines: readonly string[], extras: Fields) {
+export function encodePage(rows: readonly unknown[], extras: Fields) {
   const head = JSON.stringify({format: FORMAT, ...extras}).slice(0, -1);
-  return `${head},"records":[\n${lines.join(ROW_SEPARATOR)}\n]}`;
+  const lines = rows.map(encodeRow).join(ROW_SEPARATOR);
+  return `${head},"records":[\n${lines}${PAGE_END}`;
 }
 
-/** Adds as many of the waiting rows as fit. Returns their count and the text. */
-export function fillPage(
-  {rows, extras}: {rows: readonly unknown[]; extras: Fields},
-  waiting: readonly unknown[],
-) {
-  const lines = rows.map(encodeRow);
-  let length = encodePage(lines, extras).length;
+/** Extends the text from `encodePage` by as many of the waiting rows as fit. */
+export function fillPage(text: string, waiting: readonly unknown[]) {
+  let body = text.slice(0, -PAGE_END.length);
+  const wasEmpty = body.endsWith('\n');
+  let taken = 0;
   for (const row of waiting) {
-    const line = encodeRow(row);
-    length += line.length + ROW_SEPARATOR.length;
-    if (length > MAX_VALUE_LENGTH) {
+    const line =
+      (wasEmpty && taken === 0 ? '' : ROW_SEPARATOR) + encodeRow(row);
+    if (body.length + line.length + PAGE_END.length > MAX_VALUE_LENGTH) {
       break;
     }
-    lines.push(line);
+    body += line;
+    taken++;
   }
-  return {taken: lines.length - rows.length, text: encodePage(lines, extras)};
+  return {taken, text: body + PAGE_END};
 }
 
 function salvage(text: string): Fields {

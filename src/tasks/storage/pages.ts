@@ -3,7 +3,7 @@ import type {Store} from '../../device/types';
 import {copyAside, tryRead, tryWrite, UNREAD, type Reading} from './access';
 import type {Fields} from './format';
 import {pageKey} from './pageSearch';
-import {decodePage, encodePage, encodeRow} from './pageText';
+import {decodePage, encodePage} from './pageText';
 
 export interface Identified {
   id: string;
@@ -97,7 +97,7 @@ export function createPages<Row extends Identified>(
       sound = await copyAside(store, key, text);
     }
     if (sound && (damaged || rows.length < found.rows.length)) {
-      const repaired = encodePage(rows.map(encodeRow), extras);
+      const repaired = encodePage(rows, extras);
       sound = (await tryWrite(store, key, repaired)) === 'written';
     }
     const state = sound ? 'sound' : 'unrepaired';
@@ -107,7 +107,7 @@ export function createPages<Row extends Identified>(
   async function write(
     page: Page<Row>,
     rows: readonly Row[],
-    text = encodePage(rows.map(encodeRow), page.extras),
+    text = encodePage(rows, page.extras),
   ) {
     const key = pageKey(name, page.index);
     if (page.state !== 'sound') {
