@@ -6,7 +6,4 @@ export const BACKUP_APP = 'offblocks';
 export const MAX_BACKUP_MB = 200;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1_000_000;
 
-export interface Backup extends Contents {
-  /** When the file was written, or null if it does not say. */
-  readonly savedAt: string | null;
-}
+export type Backup = Contents;

@@ -166,9 +166,12 @@ export type Entry<Kind extends RecordKind = RecordKind> = {
 
 export const RECORD_KINDS = Object.keys(recordSchemas) as RecordKind[];
 
+export const momentField = (kind: RecordKind) =>
+  kind === 'trial' ? 'startedAt' : 'createdAt';
+
 /** When it happened, as ISO text in UTC, which sorts as time does. */
-export const momentOf = ({record}: Entry) =>
-  'startedAt' in record ? record.startedAt : record.createdAt;
+export const momentOf = ({kind, record}: Entry) =>
+  (record as {startedAt?: string; createdAt?: string})[momentField(kind)]!;
 
 /** The key of a kind's first page in the store, and of its list in a backup. */
 export const collectionName = (kind: RecordKind) => `${kind}s`;
