@@ -85,6 +85,7 @@ module.exports = {
           'error',
           {
             mode: 'jsx-only',
+            callees: {exclude: ['t', 'unit', 'field', 'fieldFor']},
             'jsx-attributes': {
               include: [
                 'aria-label',

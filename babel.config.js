@@ -1,4 +1,8 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: ['react-native-worklets/plugin'],
+  env: {
+    // Metro handles import() itself; Jest needs it turned into require().
+    test: {plugins: ['@babel/plugin-transform-dynamic-import']},
+  },
 };
