@@ -1,0 +1,43 @@
+import {StyleSheet, View} from 'react-native';
+import {space} from '../theme/metrics';
+import {type Action, Button} from './Button';
+import {useSurface} from './Card';
+import {Icon, type IconName} from './Icon';
+import {Row} from './layout';
+import {Text} from './Text';
+
+const looks = {
+  info: {ground: 'row', ink: 'action', icon: 'circle-info'},
+  caution: {
+    ground: 'cautionWash',
+    ink: 'caution',
+    icon: 'triangle-exclamation',
+  },
+  danger: {ground: 'dangerWash', ink: 'danger', icon: 'circle-exclamation'},
+} as const;
+
+interface Props {
+  message: string;
+  look?: keyof typeof looks;
+  icon?: IconName;
+  action?: Action;
+}
+
+export function Notice({message, look = 'caution', icon, action}: Props) {
+  const {ground, ink, icon: usualIcon} = looks[look];
+  return (
+    <View style={[useSurface(ground), styles.notice]}>
+      <Row role={look === 'info' ? undefined : 'alert'} aria-live="polite">
+        <Icon name={icon ?? usualIcon} tone={ink} />
+        <Text variant="note" grow>
+          {message}
+        </Text>
+      </Row>
+      {action && <Button look="secondary" {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {padding: space.md, gap: space.sm},
+});
