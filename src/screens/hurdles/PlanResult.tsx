@@ -1,0 +1,89 @@
+import {StyleSheet, View} from 'react-native';
+import {HURDLE_COUNT, segmentsOf} from '../../athletics/hurdles';
+import {Bar} from '../../components/Bar';
+import {Card} from '../../components/Card';
+import {Row} from '../../components/layout';
+import {Table} from '../../components/Table';
+import {Caption, Text} from '../../components/Text';
+import {useLanguage} from '../../contexts/LanguageContext';
+import type {RecordOf} from '../../tasks/records/schemas';
+import {space} from '../../theme/metrics';
+import {RunComparison} from './RunComparison';
+
+/** Speeds differ by a fifth at most, so bars start from here and not from zero. */
+const BAR_FROM_SHARE = 0.7;
+
+type Plan = Pick<RecordOf<'plan'>, 'rows' | 'runInS' | 'actualS'>;
+
+export function PlanResult({record: plan}: {record: Plan}) {
+  const {t, format} = useLanguage();
+  const segments = segmentsOf(plan);
+  const speeds = segments.map(segment => segment.speedMs);
+  const [slowest, fastest] = [Math.min(...speeds), Math.max(...speeds)];
+
+  const splitWithBar = ({splitS, speedMs}: (typeof segments)[number]) => (
+    <Row style={styles.split}>
+      <Text variant="note">{format.number(splitS, 2)}</Text>
+      <View style={styles.bar}>
+        <Bar
+          share={(speedMs / fastest - BAR_FROM_SHARE) / (1 - BAR_FROM_SHARE)}
+        />
+      </View>
+    </Row>
+  );
+
+  return (
+    <>
+      {plan.actualS && <RunComparison plan={plan} actualS={plan.actualS} />}
+      <Card style={styles.card}>
+        <Table
+          items={segments}
+          columns={[
+            {
+              title: t('hurdles.hurdle'),
+              flex: 1.15,
+              cell: (_, index) =>
+                index < HURDLE_COUNT
+                  ? format.number(index + 1)
+                  : t('hurdles.runIn'),
+            },
+            {
+              title: t('common.distance'),
+              flex: 1.15,
+              leading: true,
+              cell: ({distM}) => format.metres(distM),
+            },
+            {
+              title: t('hurdles.split'),
+              flex: 1.4,
+              leading: true,
+              cell: splitWithBar,
+            },
+            {
+              title: t('common.time'),
+              strong: true,
+              cell: ({cumS}) => format.number(cumS, 2),
+            },
+          ]}
+        />
+        <Caption centered>
+          {t('hurdles.speedHint', {
+            range: format.unit(
+              format.range(
+                format.number(slowest, 1),
+                format.number(fastest, 1),
+              ),
+              'mps',
+            ),
+          })}
+        </Caption>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {paddingHorizontal: 6, paddingVertical: space.sm},
+  split: {gap: space.sm},
+  bar: {flex: 1},
+});
