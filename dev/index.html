@@ -1,0 +1,16 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Offblocks</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./page.css" />
+    <link rel="stylesheet" href="./rig/rig.css" />
+  </head>
+  <body>
+    <main id="app"></main>
+    <aside id="panel"></aside>
+    <script type="module" src="./main.tsx"></script>
+  </body>
+</html>
