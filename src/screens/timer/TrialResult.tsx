@@ -22,6 +22,9 @@ export function TrialResult({
           message={t(`timer.reasons.${trial.reason}`)}
         />
       )}
+      {trial.state === 'no_motion' && (
+        <Notice look="info" message={t('timer.noMotionHint')} />
+      )}
       {trial.reactionMs !== null && <BandScale reactionMs={trial.reactionMs} />}
       {children}
       <TraceGraph trial={trial} />
