@@ -1,4 +1,4 @@
-import {announce, soundTest} from '../../src/tasks/start/announce';
+import {announce, runSoundTest} from '../../src/tasks/start/announce';
 import {createRig, line, LINES, NOTHING_HELD} from './startRig';
 
 test.each([
@@ -14,17 +14,17 @@ test.each([
 
 test('the sound test plays both commands and then the tone', async () => {
   const rig = createRig();
-  await rig.finish(soundTest(rig.device, LINES).done);
+  await rig.finish(runSoundTest(rig.device, LINES).outcome);
   expect(rig.heard()).toEqual(['On your marks', 'Set', 'tone cue']);
   expect(rig.held()).toEqual(NOTHING_HELD);
 });
 
 test('a sound test that is stopped plays no more', async () => {
   const rig = createRig();
-  const {done, stop} = soundTest(rig.device, LINES);
+  const {outcome, abort} = runSoundTest(rig.device, LINES);
   await rig.clock.advance(100);
-  stop();
-  await done;
+  abort('cancelled');
+  await outcome;
   expect(rig.held()).toEqual(NOTHING_HELD);
   await rig.clock.advance(10_000);
   expect(rig.heard()).toEqual(['On your marks']);

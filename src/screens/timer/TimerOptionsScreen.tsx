@@ -8,7 +8,7 @@ import {usePreferences} from '../../components/usePreferences';
 import {useDevice} from '../../contexts/DeviceContext';
 import {useLanguage} from '../../contexts/LanguageContext';
 import {PAUSE_S} from '../../tasks/documents';
-import {soundTest} from '../../tasks/start/announce';
+import {runSoundTest} from '../../tasks/start/announce';
 import {CalibrationRow} from './CalibrationRow';
 import {useRun} from './useRun';
 import {useStarter} from './useStarter';
@@ -53,7 +53,7 @@ export function TimerOptionsScreen() {
           onPress={() =>
             test.progress
               ? test.abort('cancelled')
-              : test.begin(true, () => soundTest(device, lines))
+              : test.begin(true, () => runSoundTest(device, lines))
           }
         />
         <CalibrationRow />

@@ -11,18 +11,15 @@ export async function announce(device: Device, line: Line): Promise<void> {
   await speak({device, clock: device.clock, act: async say => say()}, line);
 }
 
-/** Both commands and then the tone, to set the volume by. */
-export function soundTest(
-  device: Device,
-  lines: Commands,
-): {done: Promise<void>; stop(): void} {
-  const {outcome, abort} = supervise(device, async run => {
+/** Plays both commands and then the tone, so that the user can set the volume. */
+export function runSoundTest(device: Device, lines: Commands) {
+  return supervise(device, async run => {
     await openOutput(run).isOpen;
     for (const name of ['marks', 'set'] as const) {
       await command(run, lines, name);
       await sleepUntil(run.clock, run.clock.now() + SOUND_TEST_PAUSE_MS);
     }
     await playCue(run, 'tone');
+    return {completed: true};
   });
-  return {done: outcome.then(() => {}), stop: () => abort('cancelled')};
 }
