@@ -51,7 +51,10 @@ export const tablesFor = (sex: Sex, venue: Venue) =>
   SCORING_TABLES.filter(table => table.sex === sex && table.venue === venue);
 
 export const findTable = (eventKey: string, sex: Sex, venue: Venue) =>
-  tablesFor(sex, venue).find(table => table.eventKey === eventKey);
+  SCORING_TABLES.find(
+    table =>
+      table.eventKey === eventKey && table.sex === sex && table.venue === venue,
+  );
 
 export const stepDecimals = ({step}: ScoringTable) =>
   Math.round(Math.log10(1 / step));

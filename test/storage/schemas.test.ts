@@ -54,6 +54,15 @@ test.each<[string, Entry]>([
   expect(passes(entry)).toBe(false);
 });
 
+test.each([
+  ['100m', true],
+  ['101m', false],
+  ['caber', false],
+])('a conversion with eventKey %s is valid: %s', (eventKey, expected) => {
+  const record = {...saved.conversions[0], eventKey};
+  expect(passes({kind: 'conversion', record})).toBe(expected);
+});
+
 test('an unchecked extra field cannot stand in for the moment', () => {
   const entry = plan(1, {sex: 'M', ...{startedAt: 'soon'}});
   expect(momentOf(entry)).toBe(entry.record.createdAt);

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {HURDLE_COUNT} from '../../athletics/hurdles';
+import {findTable} from '../../athletics/scoring';
 import {
   FALSE_START_REASONS,
   SEXES,
@@ -138,17 +139,24 @@ export const recordSchemas = {
     combinedS: positive,
     createdAt: momentSchema,
   }),
-  conversion: v.object({
-    ...owned,
-    eventKey: id,
-    sex,
-    venue: v.picklist(VENUES),
-    mark: between(0, 1e6),
-    points: v.pipe(between(0, 1e6), v.integer()),
-    direction: v.picklist(['toPoints', 'toMark']),
-    handTimed: v.optional(v.boolean()),
-    createdAt: momentSchema,
-  }),
+  conversion: v.pipe(
+    v.object({
+      ...owned,
+      eventKey: id,
+      sex,
+      venue: v.picklist(VENUES),
+      mark: between(0, 1e6),
+      points: v.pipe(between(0, 1e6), v.integer()),
+      direction: v.picklist(['toPoints', 'toMark']),
+      handTimed: v.optional(v.boolean()),
+      createdAt: momentSchema,
+    }),
+    // Rendering a conversion requires its scoring table.
+    v.check(
+      record =>
+        findTable(record.eventKey, record.sex, record.venue) !== undefined,
+    ),
+  ),
 };
 
 export type Athlete = v.InferOutput<typeof athleteSchema>;
