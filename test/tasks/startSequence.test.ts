@@ -118,7 +118,6 @@ describe('a false start', () => {
       motionAt: 2397.5 + moveInHoldAfterMs,
     });
     expect(decodeTrace(trial.trace!).some(({g}) => g > 1)).toBe(true);
-    await rig.clock.advance(CUE_MS.recall);
     expect(rig.held()).toEqual(NOTHING_HELD);
     expect(rig.heard().slice(2)).toEqual(sounds);
   });
@@ -136,6 +135,13 @@ describe('a false start', () => {
       cue: 'recall',
       at: toneAt + 60,
     });
+  });
+
+  test('resolves only after the recall has ended', async () => {
+    const rig = createRig({moveInHoldAfterMs: 0});
+    await rig.trial();
+    const recallAt = rig.script.sounded.at(-1)!.at;
+    expect(rig.clock.now()).toBeGreaterThanOrEqual(recallAt + CUE_MS.recall);
   });
 });
 

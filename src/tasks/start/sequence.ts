@@ -22,6 +22,7 @@ import {
   type Commands,
   type Line,
   playCue,
+  playRecall,
   speakOrSilence,
 } from './sounds';
 import {atTime, sleepUntil} from './waiting';
@@ -107,10 +108,10 @@ async function fireTimed(
   const measurement = await measureStart(run, sensor, plan);
   if (measurement.state === 'false_start') {
     cancelPhase();
-    // Closed first, so that the end of the run has nothing left to cut off.
+    // Cancels the tone if it is still scheduled.
     output.close();
-    // The verdict stands even if the recall cannot be played.
-    run.act(() => run.device.cues.play('recall')).catch(() => {});
+    // Awaited, so that the spoken result does not overlap the recall.
+    await playRecall(run);
   }
   return {...measurement, trace: await traceOf(sensor, measurement)};
 }

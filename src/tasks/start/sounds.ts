@@ -62,6 +62,15 @@ export async function playCue(run: Run, cue: Cue): Promise<number> {
   return beganAt;
 }
 
+/** Plays the recall to its end. A playback error does not change the verdict. */
+export async function playRecall(run: Run) {
+  await unlessOverdue(
+    run.clock,
+    run.clock.now() + SOUND_DUE_MS,
+    run.act(() => run.device.cues.play('recall')).catch(() => {}),
+  );
+}
+
 /** Speaks a command, or else beeps it, and gives the time at which it began. */
 export async function command(
   run: Run,
