@@ -66,6 +66,16 @@ export class AppDriver {
     await this.getByRole('textbox', name).fill(text);
   }
 
+  async selectRadio(name: Matcher) {
+    await this.getByRole('radio', name).click();
+  }
+
+  /** Opens the dropdown named `label` and selects `option` in its dialog. */
+  async selectDropdownOption(label: string, option: Matcher) {
+    await this.tapButton(new RegExp(`^${label}: `));
+    await this.selectRadio(option);
+  }
+
   /** Navigates through the side menu and waits for the menu to close. */
   async openScreen(title: string, menuLabel = 'Menu') {
     await this.tapButton(menuLabel);
