@@ -1,10 +1,11 @@
-import {createContext, type PropsWithChildren, useMemo} from 'react';
+import {createContext, type PropsWithChildren, useEffect, useMemo} from 'react';
 import {useColorScheme, useWindowDimensions} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {selectShownSettings} from '../state/settings';
 import {useAppSelector} from '../state/store';
 import {LARGE_TEXT_SCALE} from '../theme/metrics';
 import {type Colors, colorsOf, type Scheme} from '../theme/palettes';
+import {useDevice} from './DeviceContext';
 import {useRequired} from './required';
 
 interface Theme {
@@ -27,6 +28,9 @@ export function ThemeProvider({children}: PropsWithChildren) {
   const scheme = mode === 'system' ? systemScheme : mode;
   const {fontScale} = useWindowDimensions();
   const reducedMotion = useReducedMotion();
+  const {system} = useDevice();
+
+  useEffect(() => system.setColorScheme(mode), [system, mode]);
 
   const theme = useMemo<Theme>(() => {
     const colors = colorsOf(palette, scheme);

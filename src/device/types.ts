@@ -101,6 +101,8 @@ export interface System {
   /** The user's language tags, most preferred first. */
   languages(): string[];
   loudness(): Promise<Loudness>;
+  /** Sets the color scheme of native UI: pickers, menus and file dialogs. */
+  setColorScheme(mode: 'light' | 'dark' | 'system'): void;
   /** Holds the screen on until every holder has let go. */
   keepAwake(): Unsubscribe;
   onBackground(listener: () => void): Unsubscribe;

@@ -61,6 +61,7 @@ export function createScriptedDevice({
     system: {
       languages: () => settings.languages,
       loudness: async () => ({...settings.loudness}),
+      setColorScheme: () => {},
       keepAwake: () => awakeHolds.add(() => {}),
       onBackground: backgrounds.add,
       onAudioInterruption: interruptions.add,

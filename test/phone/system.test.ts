@@ -10,6 +10,17 @@ describe.each(SYSTEMS)('the system on %s', os => {
     expect(phone.system.languages()).toEqual(['zh-Hans-CN', 'en-GB']);
   });
 
+  it.each([
+    ['dark', 'dark'],
+    ['light', 'light'],
+    ['system', 'unspecified'],
+  ] as const)('passes mode %s to Appearance as %s', (mode, expected) => {
+    const {phone, reactNative} = launch(os);
+    const setColorScheme = jest.spyOn(reactNative.Appearance, 'setColorScheme');
+    phone.system.setColorScheme(mode);
+    expect(setColorScheme).toHaveBeenCalledWith(expected);
+  });
+
   it('keeps the screen on until the last holder lets go', () => {
     const {phone, native} = launch(os);
     const {activate, deactivate} = native.ReactNativeKCKeepAwake;

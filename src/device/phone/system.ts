@@ -2,7 +2,7 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
-import {AppState} from 'react-native';
+import {Appearance, AppState} from 'react-native';
 import {getLocales} from 'react-native-localize';
 import type {System} from '../types';
 import StartAudio from './specs/NativeStartAudio';
@@ -13,6 +13,10 @@ export const system: System = {
   languages: () => getLocales().map(locale => locale.languageTag),
 
   loudness: () => StartAudio.getLoudness(),
+
+  setColorScheme(mode) {
+    Appearance.setColorScheme(mode === 'system' ? 'unspecified' : mode);
+  },
 
   keepAwake() {
     const holder = Symbol();
