@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 /** Characters that fit the narrowest phone at full size. */
 const LONGEST_FIGURE = 8;
@@ -12,8 +13,9 @@ interface Props {
 
 /** The one large number of a result. */
 export function Figure({label, value, hint}: Props) {
+  useAnnouncement(`${label}: ${value}`);
   return (
-    <View accessible aria-live="polite" style={styles.figure}>
+    <View accessible style={styles.figure}>
       <Text variant="note" tone="muted" centered>
         {label}
       </Text>

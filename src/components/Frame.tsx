@@ -1,4 +1,4 @@
-import type {PropsWithChildren} from 'react';
+import type {PropsWithChildren, Ref} from 'react';
 import {
   FlatList,
   type FlatListProps,
@@ -14,6 +14,7 @@ import {Gradient} from './Gradient';
 import {Header, type HeaderProps} from './Header';
 import {Fill} from './layout';
 import {ToolBar} from './ToolBar';
+import {useOverflowDivider} from './useOverflowDivider';
 
 /** The gradient, with content kept clear of system bars and the keyboard. */
 export function Backdrop({children}: PropsWithChildren) {
@@ -52,18 +53,28 @@ export function Frame({
   );
 }
 
-export const Body = ({children}: PropsWithChildren) => (
-  <ScrollView
-    tabIndex={0}
-    keyboardShouldPersistTaps="handled"
-    contentContainerStyle={styles.body}>
-    {children}
-  </ScrollView>
-);
+export function Body({
+  ref,
+  children,
+}: PropsWithChildren<{ref?: Ref<ScrollView>}>) {
+  const dividerProps = useOverflowDivider();
+  return (
+    <ScrollView
+      {...dividerProps}
+      ref={ref}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.body}>
+      {children}
+    </ScrollView>
+  );
+}
 
 export function ListBody<Item>(props: FlatListProps<Item>) {
+  const dividerProps = useOverflowDivider();
   return (
     <FlatList
+      {...dividerProps}
       keyboardShouldPersistTaps="handled"
       windowSize={7}
       contentContainerStyle={[styles.body, styles.list]}
@@ -95,7 +106,6 @@ const styles = StyleSheet.create({
   pinned: {
     gap: space.sm,
     paddingHorizontal: space.lg,
-    paddingTop: 6,
-    paddingBottom: 10,
+    paddingVertical: space.sm,
   },
 });

@@ -14,7 +14,7 @@ export function SaveBar<Result>({
   const {save, isSaved, prompt} = useSave(saveable);
   return (
     <Pinned>
-      <Pairs>
+      <Pairs fitContent>
         <AthleteButton />
         <Button
           icon={isSaved ? 'check' : undefined}

@@ -4,7 +4,7 @@ import {useTheme} from '../contexts/ThemeContext';
 import {radius, space} from '../theme/metrics';
 import {Caption, Text} from './Text';
 
-const WIDTH_PER_COLUMN = 56;
+const WIDTH_PER_COLUMN = 64;
 
 export interface Column<Item> {
   title: string;
@@ -69,7 +69,7 @@ export function Table<Item>({columns, items}: Props<Item>) {
     <ScrollView
       horizontal
       tabIndex={0}
-      contentContainerStyle={[styles.table, {width}]}>
+      contentContainerStyle={[styles.scrollContent, {width}]}>
       {table}
     </ScrollView>
   );
@@ -77,6 +77,7 @@ export function Table<Item>({columns, items}: Props<Item>) {
 
 const styles = StyleSheet.create({
   table: {flexGrow: 1, flexShrink: 1},
+  scrollContent: {flexGrow: 1},
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,9 @@
-import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
+import {
+  Text as NativeText,
+  Platform,
+  StyleSheet,
+  type TextProps,
+} from 'react-native';
 import {useLanguage} from '../contexts/LanguageContext';
 import {useTheme} from '../contexts/ThemeContext';
 import {FIXED_FROM_SIZE, typeScale} from '../theme/metrics';
@@ -52,7 +57,12 @@ export const Caption = (props: Props) => (
 
 const styles = StyleSheet.create({
   ...typeScale,
-  text: {flexShrink: 1, maxWidth: '100%'},
+  text: {
+    flexShrink: 1,
+    maxWidth: '100%',
+    // iOS mirrors text in an RTL layout only if textAlign is set.
+    textAlign: Platform.select({ios: 'left'}),
+  },
   tabular: {fontVariant: ['tabular-nums']},
   centered: {textAlign: 'center'},
   grow: {flex: 1},

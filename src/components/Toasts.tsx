@@ -53,10 +53,12 @@ function ToastCard({look, text1, props, hide}: Message & {look: Look}) {
   const {action} = props;
   return (
     <Row role="status" style={[useSurface(ground), styles.toast]}>
-      <Icon name={icon} tone="onAction" />
-      <Text variant="label" tone="onAction" style={styles.message}>
-        {text1}
-      </Text>
+      <Row style={styles.message}>
+        <Icon name={icon} tone="onAction" />
+        <Text variant="label" tone="onAction">
+          {text1}
+        </Text>
+      </Row>
       {action && (
         <Touch
           onPress={() => {
@@ -101,8 +103,9 @@ const styles = StyleSheet.create({
     marginHorizontal: TOUCH_TARGET + space.xs,
     paddingHorizontal: space.md,
     justifyContent: 'center',
-    gap: space.sm,
+    flexWrap: 'wrap',
+    rowGap: 0,
   },
-  message: {paddingVertical: space.xs},
+  message: {maxWidth: '100%', paddingVertical: space.sm, gap: space.sm},
   action: {textDecorationLine: 'underline'},
 });

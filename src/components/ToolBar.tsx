@@ -61,7 +61,12 @@ export const ToolBar = memo(function FloatingToolBar() {
 });
 
 const styles = StyleSheet.create({
-  bar: {flexDirection: 'row', marginHorizontal: 10, marginBottom: space.sm},
+  bar: {
+    flexDirection: 'row',
+    marginHorizontal: 10,
+    marginTop: space.xs,
+    marginBottom: space.sm,
+  },
   tool: {flex: 1, height: 58},
   disc: {
     width: 44,

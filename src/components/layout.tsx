@@ -32,13 +32,20 @@ export function Columns({
   );
 }
 
-/** Two to a line while their words fit, and else a line each. */
-export function Pairs({children}: PropsWithChildren) {
+/**
+ * Two children per row if their text fits, otherwise one. The columns are equal
+ * unless `fitContent` is set, which lets a long child share a row with a short one.
+ */
+export function Pairs({
+  fitContent,
+  children,
+}: PropsWithChildren<{fitContent?: boolean}>) {
+  const cellStyle = [styles.half, fitContent && styles.fitContent];
   return (
     <View style={styles.pairs}>
       {Children.map(
         children,
-        child => child && <View style={styles.half}>{child}</View>,
+        child => child && <View style={cellStyle}>{child}</View>,
       )}
     </View>
   );
@@ -61,4 +68,5 @@ const styles = StyleSheet.create({
   across: {flexDirection: 'row'},
   pairs: {flexDirection: 'row', flexWrap: 'wrap', margin: -5},
   half: {flexGrow: 1, minWidth: '49.9%', maxWidth: '100%', padding: 5},
+  fitContent: {minWidth: '34%'},
 });

@@ -11,8 +11,16 @@ export type Unit = 'ms' | 's' | 'm' | 'mps' | 'hz' | 'points';
 /** Stands where there is no number to show. */
 export const NO_VALUE = '—';
 
-export const joinFacts = (...facts: (string | false | undefined)[]) =>
-  facts.filter(Boolean).join(' · ');
+const RTL_CHARACTER = /[\u0590-\u08ff]/;
+
+const isolateDirection = (text: string) => `\u2068${text}\u2069`;
+
+/** Joins with dots. In RTL text, a Latin name would otherwise capture the next number. */
+export function joinFacts(...facts: (string | false | undefined)[]) {
+  const parts = facts.filter((fact): fact is string => Boolean(fact));
+  const hasRtlText = parts.some(part => RTL_CHARACTER.test(part));
+  return (hasRtlText ? parts.map(isolateDirection) : parts).join(' · ');
+}
 
 /** Writes numbers, marks and days the way a language does. */
 export function createFormat(language: Language, locale: string, t: TFunction) {

@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import type {Sex} from '../../athletics/types';
 import {useLanguage} from '../../contexts/LanguageContext';
 import {useAthleteName, useCurrentAthlete} from '../../contexts/LogbookContext';
+import {useTheme} from '../../contexts/ThemeContext';
 import {space} from '../../theme/metrics';
 import {IconButton} from '../Button';
 import {DropdownButton} from '../Dropdown';
@@ -36,6 +37,7 @@ function useAthleteChoice() {
 /** Who the next save is for, between arrows that step through the squad. */
 export function AthleteCarousel() {
   const {t} = useLanguage();
+  const {largeText} = useTheme();
   const {athleteId, name, choose, open, chooser} = useAthleteChoice();
   const ids = useAthleteChoices().map(choice => choice.value);
   const step = (by: number) =>
@@ -56,7 +58,7 @@ export function AthleteCarousel() {
         })}
         style={styles.name}
         onPress={open}>
-        <Text variant="title" centered>
+        <Text variant={largeText ? 'strong' : 'title'} centered>
           {name}
         </Text>
         <Icon name="caret-down" size={14} />

@@ -5,6 +5,7 @@ import {useTheme} from '../../contexts/ThemeContext';
 import {radius, space, TOUCH_TARGET, typeScale} from '../../theme/metrics';
 import {Icon} from '../Icon';
 import {Caption, Text} from '../Text';
+import {useAnnouncement} from '../useAnnouncement';
 
 export interface InputProps extends TextInputProps {
   label: string;
@@ -15,6 +16,7 @@ export interface InputProps extends TextInputProps {
 /** The white box to type in; its children stand at its end. */
 function Input({label, invalid, children, onBlur, style, ...rest}: InputProps) {
   const {colors, scheme} = useTheme();
+  const {direction} = useLanguage();
   const [focused, setFocused] = useState(false);
   const edge = focused ? colors.action : colors.outline;
   return (
@@ -46,6 +48,7 @@ function Input({label, invalid, children, onBlur, style, ...rest}: InputProps) {
         style={[
           styles.input,
           !rest.value && styles.empty,
+          direction === 'rtl' && styles.rightAligned,
           {color: colors.text},
           style,
         ]}
@@ -56,11 +59,14 @@ function Input({label, invalid, children, onBlur, style, ...rest}: InputProps) {
   );
 }
 
-export const FieldError = ({children}: PropsWithChildren) => (
-  <Text role="alert" aria-live="polite" variant="caption" tone="danger">
-    {children}
-  </Text>
-);
+export function FieldError({children: message}: {children: string}) {
+  useAnnouncement(message);
+  return (
+    <Text role="alert" variant="caption" tone="danger">
+      {message}
+    </Text>
+  );
+}
 
 /** The visible label; the control under it names itself to screen readers. */
 export const Labelled = ({
@@ -124,5 +130,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   empty: typeScale.body,
+  // Unlike Text, TextInput does not mirror its alignment in an RTL layout.
+  rightAligned: {textAlign: 'right'},
   searchIcon: {paddingHorizontal: space.md},
 });

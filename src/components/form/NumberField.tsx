@@ -36,7 +36,7 @@ interface Props extends FieldProps {
 }
 
 export function NumberField({unit, extraKey, ...field}: Props) {
-  const {t, direction} = useLanguage();
+  const {t} = useLanguage();
   const {colors} = useTheme();
   const input = useRef<TextInput>(null);
   const caret = useRef({text: '', fromEnd: 0});
@@ -53,11 +53,12 @@ export function NumberField({unit, extraKey, ...field}: Props) {
     <Field
       ref={input}
       inputMode="decimal"
+      inputAccessoryViewButtonLabel={t('common.close')}
       onSelectionChange={({nativeEvent: {selection}}) => {
         const fromEnd = Math.max(0, field.value.length - selection.end);
         caret.current = {text: field.value, fromEnd};
       }}
-      style={direction === 'rtl' && styles.mirrored}
+      style={styles.input}
       {...field}>
       {extraKey ? (
         <Touch
@@ -78,7 +79,7 @@ export function NumberField({unit, extraKey, ...field}: Props) {
 }
 
 const styles = StyleSheet.create({
-  mirrored: {writingDirection: 'ltr', textAlign: 'right'},
+  input: {writingDirection: 'ltr'},
   unit: {paddingHorizontal: 10, flexShrink: 0},
   key: {
     minWidth: 36,

@@ -44,11 +44,13 @@ export function Slider({
       />
       <NativeSlider
         aria-label={label}
-        accessibilityLabel={label}
         aria-valuemin={range.min}
         aria-valuemax={range.max}
         aria-valuenow={value}
         aria-valuetext={valueText}
+        // The native slider ignores aria-* props.
+        accessibilityLabel={label}
+        accessibilityValue={{text: valueText}}
         // Counts steps: the library takes a value of 0 to mean the minimum.
         value={stepsTo(value)}
         step={1}

@@ -65,6 +65,7 @@ export function AthletesScreen() {
           <Row style={styles.row}>
             <Fill>
               <ListRow
+                testID="athlete"
                 icon="person-running"
                 title={name}
                 hint={joinFacts(

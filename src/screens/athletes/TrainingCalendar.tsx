@@ -16,6 +16,9 @@ import {useLanguage} from '../../contexts/LanguageContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {radius, space, TOUCH_TARGET} from '../../theme/metrics';
 
+/** Extends a day to 48 dp on a 320 dp screen, where a column is 40 dp wide. */
+const DAY_HIT_SLOP = {left: 4, right: 4};
+
 const daysOf = (week: Date) =>
   Array.from({length: 7}, (_, index) => startOfDay(addDays(week, index)));
 
@@ -50,6 +53,7 @@ export function TrainingCalendar({counts, onOpen}: Props) {
           label: format.date(day),
           value: t('counts.records', {count}),
         })}
+        hitSlop={DAY_HIT_SLOP}
         style={[frame, {backgroundColor: colors.action}]}
         onPress={() => onOpen(key)}>
         <Caption tone="onAction">{number}</Caption>

@@ -14,7 +14,7 @@ export function TappingView({progress, onCancel}: Props) {
   const {t} = useLanguage();
   const {countIn, samples, lastTap} = progress;
   return (
-    <RunningView onCancel={onCancel}>
+    <RunningView onCancel={onCancel} footer={<TapSamples samples={samples} />}>
       {countIn > 0 ? (
         <NumberDial value={countIn} hint={t('calibration.listen')} />
       ) : (
@@ -25,7 +25,6 @@ export function TappingView({progress, onCancel}: Props) {
           share={samples.length / TAPS_NEEDED}
         />
       )}
-      <TapSamples samples={samples} />
     </RunningView>
   );
 }

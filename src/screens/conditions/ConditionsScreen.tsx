@@ -16,15 +16,21 @@ import {routeIcons} from '../../components/routes';
 import {SaveBar} from '../../components/SaveBar';
 import {SexSwitch} from '../../components/Segmented';
 import {Toggle} from '../../components/Toggle';
+import {NO_VALUE} from '../../contexts/format';
 import {useLanguage} from '../../contexts/LanguageContext';
 import {useCurrentAthlete} from '../../contexts/LogbookContext';
+import {useTheme} from '../../contexts/ThemeContext';
 import {windEventName} from '../eventName';
 import {AdjustmentResult} from './AdjustmentResult';
 import {conditionsSchema, emptyForm, eventFor} from './conditionsForm';
 
+/** The picker cannot wrap, so event names get the wider column. */
+const COLUMN_SHARES = [1.55, 1];
+
 export function ConditionsScreen() {
   const wording = useLanguage();
   const {t, format} = wording;
+  const {largeText} = useTheme();
   const form = useForm(
     emptyForm(useCurrentAthlete()?.sex ?? 'M'),
     conditionsSchema,
@@ -50,7 +56,7 @@ export function ConditionsScreen() {
   return (
     <>
       <Body>
-        <Columns>
+        <Columns shares={COLUMN_SHARES}>
           <Select
             label={t('common.event')}
             choices={WIND_EVENTS.map(value => ({
@@ -63,16 +69,16 @@ export function ConditionsScreen() {
               form.change({event, sex: EVENT_SEX[event] ?? values.sex});
             }}
           />
-          <Labelled label={t('sex.label')}>
-            <SexSwitch value={values.sex} onChange={changeSex} />
-          </Labelled>
-        </Columns>
-        <Columns>
           <NumberField
             label={t('common.time')}
             unit="s"
             {...form.field('timeS')}
           />
+        </Columns>
+        <Columns shares={COLUMN_SHARES}>
+          <Labelled label={t('sex.label')}>
+            <SexSwitch value={values.sex} onChange={changeSex} />
+          </Labelled>
           <NumberField
             label={t('conditions.altitude')}
             placeholder={format.number(0)}
@@ -82,7 +88,7 @@ export function ConditionsScreen() {
         </Columns>
         <NumberField
           label={t('conditions.windField')}
-          placeholder={t('conditions.noReading')}
+          placeholder={largeText ? NO_VALUE : t('conditions.noReading')}
           extraKey="sign"
           readOnly={noReading}
           {...form.field('windMs')}

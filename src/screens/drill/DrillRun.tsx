@@ -33,9 +33,10 @@ export function DrillRun({drill, onEnd}: {drill: Drill; onEnd(): void}) {
   if (stage.name === 'starting') {
     return (
       <Frame title={t('drill.title')}>
-        <RunningView onCancel={() => runner.pause('cancelled')}>
+        <RunningView
+          onCancel={() => runner.pause('cancelled')}
+          footer={<NextUp drill={drill} {...state} />}>
           <DeviceNotices status={status} />
-          <NextUp drill={drill} {...state} />
           <PhaseDial phase={stage.phase} />
         </RunningView>
       </Frame>

@@ -80,7 +80,7 @@ export function DrillSetup() {
           />
         )}
         <Heading>{t('athletes.title')}</Heading>
-        <Pairs>
+        <Pairs fitContent>
           {athletes.length > 1 && (
             <Button
               look="secondary"

@@ -60,7 +60,7 @@ export function HistoryScreen() {
       }>
       {entries.length > 0 && (
         <Pinned>
-          <Pairs>
+          <Pairs fitContent>
             <Dropdown
               icon="user"
               label={t('athletes.athlete')}

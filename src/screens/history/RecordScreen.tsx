@@ -80,7 +80,7 @@ export function RecordScreen({route, navigation}: StackProps<'record'>) {
         )}
       </Body>
       <Pinned>
-        <Pairs>
+        <Pairs fitContent>
           <Button
             look="secondary"
             icon="user"

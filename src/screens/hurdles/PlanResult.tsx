@@ -49,18 +49,19 @@ export function PlanResult({record: plan}: {record: Plan}) {
             },
             {
               title: t('common.distance'),
-              flex: 1.15,
+              flex: 1.35,
               leading: true,
               cell: ({distM}) => format.metres(distM),
             },
             {
               title: t('hurdles.split'),
-              flex: 1.4,
+              flex: 1.25,
               leading: true,
               cell: splitWithBar,
             },
             {
               title: t('common.time'),
+              flex: 0.9,
               strong: true,
               cell: ({cumS}) => format.number(cumS, 2),
             },

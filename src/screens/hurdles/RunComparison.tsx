@@ -49,6 +49,7 @@ export function RunComparison({plan, actualS}: Props) {
           columns={[
             {
               title: t('hurdles.hurdle'),
+              flex: 1.15,
               cell: ({point}) =>
                 point > HURDLE_COUNT
                   ? t('hurdles.finish')
@@ -59,7 +60,11 @@ export function RunComparison({plan, actualS}: Props) {
               cell: ({timeS}) => format.number(timeS, 2),
             },
             {title: t('hurdles.split'), cell: mark => gap(mark.segmentGapS)},
-            {title: t('hurdles.total'), cell: mark => gap(mark.gapS)},
+            {
+              title: t('hurdles.total'),
+              flex: 1.15,
+              cell: mark => gap(mark.gapS),
+            },
           ]}
         />
         <Caption>{t('hurdles.gapHint')}</Caption>

@@ -1,5 +1,12 @@
-import {useMemo, useState} from 'react';
-import {Keyboard} from 'react-native';
+import {useMemo, useRef, useState} from 'react';
+import {
+  Keyboard,
+  type LayoutChangeEvent,
+  type ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import {type PredictionInput, predictSprint} from '../../athletics/prediction';
 import {SPRINT_MODELS} from '../../athletics/types';
@@ -15,6 +22,8 @@ import {routeIcons} from '../../components/routes';
 import {SaveBar} from '../../components/SaveBar';
 import {Segmented} from '../../components/Segmented';
 import {useLanguage} from '../../contexts/LanguageContext';
+import {useTheme} from '../../contexts/ThemeContext';
+import {space} from '../../theme/metrics';
 import {PredictionResult} from './PredictionResult';
 import {EMPTY_FORM, predictorSchema} from './predictorForm';
 
@@ -25,6 +34,9 @@ const RACES = [
 
 /** Holds the height of a label, to line a button up with the field beside it. */
 const BLANK_LABEL = '\u00a0';
+
+/** The fraction of the window height that stays visible above a new result. */
+const RESULT_OFFSET_RATIO = 0.25;
 
 export function PredictorScreen() {
   const {t} = useLanguage();
@@ -47,9 +59,18 @@ export function PredictorScreen() {
     return {...parsed, paramA, paramB, predictedS};
   }, [isAsked, parsed]);
 
+  const scrollView = useRef<ScrollView>(null);
+  const {height: windowHeight} = useWindowDimensions();
+  const {reducedMotion} = useTheme();
+
+  function scrollToResult({nativeEvent: {layout}}: LayoutChangeEvent) {
+    const y = Math.max(0, layout.y - windowHeight * RESULT_OFFSET_RATIO);
+    scrollView.current?.scrollTo({y, animated: !reducedMotion});
+  }
+
   return (
     <>
-      <Body>
+      <Body ref={scrollView}>
         {RACES.map(({name, distance, time}) => (
           <Columns key={name}>
             <NumberField
@@ -85,9 +106,14 @@ export function PredictorScreen() {
           value={form.values.model}
           onChange={model => form.change({model})}
         />
-        {result && <PredictionResult record={result} />}
-        {isAsked && !result && (
-          <Notice look="danger" message={t('predictor.inconsistent')} />
+        {isAsked && (
+          <View style={styles.result} onLayout={scrollToResult}>
+            {result ? (
+              <PredictionResult record={result} />
+            ) : (
+              <Notice look="danger" message={t('predictor.inconsistent')} />
+            )}
+          </View>
         )}
         {!result && (
           <EmptyState
@@ -106,3 +132,7 @@ export function PredictorScreen() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  result: {gap: space.md},
+});

@@ -33,6 +33,7 @@ export function ScoreResult({record}: {record: Score}) {
               markWithUnit(format, table, mark, handTimed),
             )}
             value={format.number(points)}
+            hint={t('units.points')}
           />
         ) : (
           <Figure

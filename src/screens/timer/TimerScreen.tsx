@@ -63,13 +63,16 @@ export function TimerScreen() {
   return (
     <Frame title={t('timer.title')} toolBar={!phase && !outcome}>
       {phase ? (
-        <RunningView onCancel={() => abort('cancelled')}>
+        <RunningView
+          onCancel={() => abort('cancelled')}
+          footer={
+            athlete && (
+              <Text variant="title" centered>
+                {athlete.name}
+              </Text>
+            )
+          }>
           <DeviceNotices status={status} />
-          {athlete && (
-            <Text variant="title" centered>
-              {athlete.name}
-            </Text>
-          )}
           <PhaseDial phase={phase} />
         </RunningView>
       ) : (

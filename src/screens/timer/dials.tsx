@@ -34,7 +34,7 @@ export function WordDial({
   return (
     <Dial {...ring}>
       <Icon name={icon} size={44} tone="action" />
-      <Text variant={hint ? 'title' : 'display'} centered>
+      <Text variant={hint ? 'title' : 'display'} centered style={styles.title}>
         {title}
       </Text>
       {hint && <Hint>{hint}</Hint>}
@@ -109,6 +109,7 @@ export function TrialDial({trial}: {trial: MeasuredTrial}) {
 }
 
 const styles = StyleSheet.create({
-  // The circle is narrower this far down.
+  // The padding keeps each line inside the ring at its vertical offset.
+  title: {paddingHorizontal: 6},
   hint: {paddingHorizontal: 16},
 });
