@@ -1,7 +1,9 @@
 import {useState} from 'react';
+import {Button} from '../../components/Button';
 import {LoadingState} from '../../components/EmptyState';
-import {Frame} from '../../components/Frame';
+import {Body, Frame} from '../../components/Frame';
 import type {StackProps} from '../../components/routes';
+import {StorageNotice} from '../../components/StorageNotice';
 import {useWrite} from '../../components/Toasts';
 import {useLanguage} from '../../contexts/LanguageContext';
 import {useLogbookPart} from '../../contexts/LogbookContext';
@@ -19,6 +21,13 @@ export function DrillScreen({navigation}: StackProps<'drill'>) {
   // Stays on screen while its summary slides in.
   const [ended, setEnded] = useState<Drill | null>(null);
   const drill = useAppSelector(state => state.drill) ?? ended;
+  // A stored drill's next turn is derived from its trials, so it resumes only
+  // after every page has been read. A later read error does not interrupt it.
+  const {unread} = useLogbookPart('problems');
+  const [isResumePending, setIsResumePending] = useState(drill !== null);
+  if (isResumePending && allLoaded && !unread) {
+    setIsResumePending(false);
+  }
 
   async function end(ending: Drill) {
     setEnded(ending);
@@ -31,11 +40,23 @@ export function DrillScreen({navigation}: StackProps<'drill'>) {
   if (!drill) {
     return <DrillSetup />;
   }
-  return allLoaded ? (
-    <DrillRun drill={drill} onEnd={() => end(drill)} />
-  ) : (
+  if (allLoaded && !isResumePending) {
+    return <DrillRun drill={drill} onEnd={() => end(drill)} />;
+  }
+  return (
     <Frame title={t('drill.title')}>
-      <LoadingState />
+      {allLoaded ? (
+        <Body>
+          <StorageNotice />
+          <Button
+            look="secondary"
+            label={t('drill.end')}
+            onPress={() => end(drill)}
+          />
+        </Body>
+      ) : (
+        <LoadingState />
+      )}
     </Frame>
   );
 }

@@ -29,6 +29,7 @@ export function useDrillRunner(drill: Drill) {
       logbook,
       saveTurn: turn => dispatch(storedDrill.save({...drill, turn})).unwrap(),
       startOptions: athleteId => starter.options(nameToCall(athleteId)),
+      onSaveFailed: trial => starter.callOut(trial, t => t('save.failed')),
       onMovedOn(trial, nextTurn) {
         const name = nameToCall(athleteAt(drill, nextTurn));
         if (nextTurn >= turnCount(drill)) {

@@ -32,6 +32,7 @@ export interface DrillHost {
   startOptions(athleteId: string | null): StartOptions;
   /** Called after each turn, with its trial and the turn that follows. */
   onMovedOn(trial: Trial | null, nextTurn: number): void;
+  onSaveFailed(trial: Trial): void;
 }
 
 /** Takes a drill up where its saved trials end. The history must be loaded. */
@@ -128,6 +129,7 @@ export function createDrillRunner(drill: Drill, host: DrillHost) {
     } catch {
       retrySave = () => file(turn, trial, replaced);
       update({stage: {name: 'unsaved'}});
+      host.onSaveFailed(trial);
       return;
     }
     moveOn({turn, trial}, drill.restS);
