@@ -2,7 +2,11 @@ import {useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {v4 as uuid} from 'uuid';
 import {useLanguage} from '../contexts/LanguageContext';
-import {useCurrentAthlete, useLogbook} from '../contexts/LogbookContext';
+import {
+  useCurrentAthlete,
+  useHasRecord,
+  useLogbook,
+} from '../contexts/LogbookContext';
 import type {Entry} from '../tasks/records/schemas';
 import {AthleteForm} from './athletes/AthleteForm';
 import {Button} from './Button';
@@ -40,6 +44,10 @@ export function useSave<Result>(
   const isFor = (attempt: Attempt, athleteId: string | null) =>
     attempt?.result === result && attempt?.entry.record.athleteId === athleteId;
 
+  const isSaved = useHasRecord(
+    isFor(lastSaved, currentId) ? lastSaved?.entry.record.id : undefined,
+  );
+
   const stamped = (toSave: Result, athleteId: string | null) =>
     toEntry(toSave, {
       id: uuid(),
@@ -70,7 +78,7 @@ export function useSave<Result>(
 
   const draft = prompting && result !== null && stamped(result, null).record;
   return {
-    isSaved: isFor(lastSaved, currentId),
+    isSaved,
     save() {
       Keyboard.dismiss();
       const hasProfiles = logbook.getSnapshot().athletes.length > 0;

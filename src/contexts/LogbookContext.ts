@@ -16,6 +16,16 @@ export function useLogbookPart<Part extends keyof Snapshot>(part: Part) {
   return useSyncExternalStore(subscribe, () => getSnapshot()[part]);
 }
 
+export function useHasRecord(recordId: string | undefined) {
+  const {subscribe, getSnapshot} = useLogbook();
+  return useSyncExternalStore(
+    subscribe,
+    () =>
+      recordId !== undefined &&
+      getSnapshot().entries.some(({record}) => record.id === recordId),
+  );
+}
+
 const ignoreChanges = () => () => {};
 
 /** A screen out of sight catches up when it returns, so saves don't pay for it. */
