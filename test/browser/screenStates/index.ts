@@ -1,0 +1,37 @@
+import type {Controls} from '../../../dev/rig/rig';
+import type {AppDriver} from '../support/AppDriver';
+import {createTranslator} from '../support/translator';
+import {visitCalculatorStates} from './calculators';
+import {createVisitContext, type InspectState} from './context';
+import {visitEmptyLists, visitRecordStates} from './records';
+import {visitSettingsStates} from './settings';
+import {visitDrillStates, visitTimerStates} from './timer';
+
+/** A duration of 0 would suppress the transitionend event that the drawer needs. */
+function shortenTransitions() {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync(
+    '[style*="transition"] {transition-duration: 1ms !important}',
+  );
+  document.adoptedStyleSheets.push(styleSheet);
+}
+
+/** Launches the app, shows every screen in its main states and inspects each. */
+export async function visitScreenStates(
+  app: AppDriver,
+  languageTag: string,
+  inspect: InspectState,
+  controls?: Partial<Controls>,
+) {
+  const t = await createTranslator(languageTag);
+  await app.page.addInitScript(shortenTransitions);
+  await app.launch(controls);
+  const context = createVisitContext(app, t, inspect);
+  await visitTimerStates(context);
+  await visitEmptyLists(context);
+  await app.loadSampleSquad({athletes: 4, records: 300});
+  await visitDrillStates(context);
+  await visitCalculatorStates(context);
+  await visitRecordStates(context);
+  await visitSettingsStates(context);
+}
