@@ -1,5 +1,8 @@
 import type {Page} from '@playwright/test';
 
+/** Icons are rendered as private-use characters. */
+const ICON_GLYPHS = /\p{Private_Use}/gu;
+
 /**
  * Records toast messages until the next page load, so that an assertion does
  * not race a toast's timeout. Returns a getter for the distinct messages.
@@ -9,7 +12,7 @@ export async function recordToasts(page: Page) {
     const messages = new Set<string>();
     new MutationObserver(() => {
       document
-        .querySelectorAll('#app [role="status"] > :not([aria-hidden])')
+        .querySelectorAll('#app [role="status"]')
         .forEach(element => messages.add(element.textContent ?? ''));
     }).observe(document.body, {
       subtree: true,
@@ -18,5 +21,8 @@ export async function recordToasts(page: Page) {
     });
     return messages;
   });
-  return () => messagesHandle.evaluate(messages => [...messages]);
+  return async function getMessages() {
+    const texts = await messagesHandle.evaluate(messages => [...messages]);
+    return texts.map(text => text.replace(ICON_GLYPHS, ''));
+  };
 }
