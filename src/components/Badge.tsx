@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../contexts/ThemeContext';
 import {radius, space} from '../theme/metrics';
@@ -10,7 +11,7 @@ export interface BadgeProps {
   tone: 'success' | 'danger' | 'accent' | 'muted';
 }
 
-export function Badge({label, icon, tone}: BadgeProps) {
+export const Badge = memo(function IconBadge({label, icon, tone}: BadgeProps) {
   const {colors} = useTheme();
   const ink = tone === 'accent' ? 'onMedal' : 'onAction';
   return (
@@ -21,7 +22,7 @@ export function Badge({label, icon, tone}: BadgeProps) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

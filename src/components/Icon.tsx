@@ -2,6 +2,7 @@ import {
   FontAwesomeFreeSolid,
   type FontAwesomeFreeSolidIconName,
 } from '@react-native-vector-icons/fontawesome-free-solid/static';
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useLanguage} from '../contexts/LanguageContext';
 import {useTheme} from '../contexts/ThemeContext';
@@ -23,7 +24,11 @@ interface Props {
   tone?: Tone;
 }
 
-export function Icon({name, size = 18, tone = 'text'}: Props) {
+export const Icon = memo(function ThemedIcon({
+  name,
+  size = 18,
+  tone = 'text',
+}: Props) {
   const {colors} = useTheme();
   const {direction} = useLanguage();
   const mirrored = direction === 'rtl' && DIRECTIONAL.includes(name);
@@ -36,7 +41,7 @@ export function Icon({name, size = 18, tone = 'text'}: Props) {
       style={mirrored && styles.mirrored}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   mirrored: {transform: [{scaleX: -1}]},

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SEXES, type Sex} from '../athletics/types';
 import {useLanguage} from '../contexts/LanguageContext';
@@ -54,7 +55,9 @@ export function Segmented<Value extends string>({
   );
 }
 
-export function SexSwitch(props: Pick<ChoiceProps<Sex>, 'value' | 'onChange'>) {
+export const SexSwitch = memo(function SexSegments(
+  props: Pick<ChoiceProps<Sex>, 'value' | 'onChange'>,
+) {
   const {t} = useLanguage();
   return (
     <Segmented
@@ -63,7 +66,7 @@ export function SexSwitch(props: Pick<ChoiceProps<Sex>, 'value' | 'onChange'>) {
       {...props}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   track: {flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.card},

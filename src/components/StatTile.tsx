@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../theme/metrics';
 import {useSurface} from './Card';
@@ -12,7 +13,12 @@ interface Props {
   onPress?(): void;
 }
 
-export function StatTile({icon, value, label, onPress}: Props) {
+export const StatTile = memo(function StatisticTile({
+  icon,
+  value,
+  label,
+  onPress,
+}: Props) {
   const style = [useSurface(), styles.tile];
   const content = (
     <>
@@ -32,7 +38,7 @@ export function StatTile({icon, value, label, onPress}: Props) {
       {content}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

@@ -1,8 +1,8 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTheme} from '../contexts/ThemeContext';
 import {radius, space} from '../theme/metrics';
-import {Caption, Text} from './Text';
+import {Text} from './Text';
 
 const WIDTH_PER_COLUMN = 64;
 
@@ -16,6 +16,39 @@ export interface Column<Item> {
   cell(item: Item, index: number): ReactNode;
 }
 
+const CELL_TEXT_PROPS = {
+  header: {variant: 'caption', tone: 'muted'},
+  strong: {variant: 'strong'},
+  plain: {variant: 'note'},
+} as const;
+
+interface CellProps {
+  kind: keyof typeof CELL_TEXT_PROPS;
+  flex: number;
+  alignEnd: boolean;
+  content: ReactNode;
+}
+
+/** Memoized, so that a keystroke re-renders only the cells whose text changes. */
+const Cell = memo(function TableCell({
+  kind,
+  flex,
+  alignEnd,
+  content,
+}: CellProps) {
+  return (
+    <View
+      role={kind === 'header' ? 'columnheader' : 'cell'}
+      style={[styles.cell, alignEnd && styles.alignEnd, {flex}]}>
+      {typeof content === 'string' ? (
+        <Text {...CELL_TEXT_PROPS[kind]}>{content}</Text>
+      ) : (
+        content
+      )}
+    </View>
+  );
+});
+
 interface Props<Item> {
   columns: readonly Column<Item>[];
   items: readonly Item[];
@@ -23,39 +56,41 @@ interface Props<Item> {
 
 export function Table<Item>({columns, items}: Props<Item>) {
   const {colors, fontScale, largeText} = useTheme();
-  const cellStyles = columns.map(({flex = 1, leading}, index) => [
-    index > 0 && !leading && styles.trailing,
-    {flex},
-  ]);
   const tinted = [styles.row, {backgroundColor: colors.row}];
+  const getCellLayout = (
+    {flex = 1, leading}: Column<Item>,
+    columnIndex: number,
+  ) => ({
+    flex,
+    alignEnd: columnIndex > 0 && !leading,
+  });
 
   const table = (
     <View role="table" style={styles.table}>
       <View role="row" style={styles.row}>
-        {columns.map(({title}, column) => (
-          <View key={column} role="columnheader" style={cellStyles[column]}>
-            <Caption>{title}</Caption>
-          </View>
+        {columns.map((column, columnIndex) => (
+          <Cell
+            key={columnIndex}
+            kind="header"
+            content={column.title}
+            {...getCellLayout(column, columnIndex)}
+          />
         ))}
       </View>
-      {items.map((item, index) => (
+      {items.map((item, rowIndex) => (
         <View
-          key={index}
+          key={rowIndex}
           accessible
           role="row"
-          style={index % 2 === 0 ? tinted : styles.row}>
-          {columns.map(({cell, strong}, column) => {
-            const content = cell(item, index);
-            return (
-              <View key={column} role="cell" style={cellStyles[column]}>
-                {typeof content === 'string' ? (
-                  <Text variant={strong ? 'strong' : 'note'}>{content}</Text>
-                ) : (
-                  content
-                )}
-              </View>
-            );
-          })}
+          style={rowIndex % 2 === 0 ? tinted : styles.row}>
+          {columns.map((column, columnIndex) => (
+            <Cell
+              key={columnIndex}
+              kind={column.strong ? 'strong' : 'plain'}
+              content={column.cell(item, rowIndex)}
+              {...getCellLayout(column, columnIndex)}
+            />
+          ))}
         </View>
       ))}
     </View>
@@ -85,5 +120,6 @@ const styles = StyleSheet.create({
     padding: 6,
     borderRadius: radius.inner - space.xs,
   },
-  trailing: {alignItems: 'flex-end'},
+  cell: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
+  alignEnd: {justifyContent: 'flex-end'},
 });

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {
   Text as NativeText,
   Platform,
@@ -19,7 +20,8 @@ interface Props extends TextProps {
   grow?: boolean;
 }
 
-export function Text({
+/** Memoized, because most labels are unchanged when a form re-renders. */
+export const Text = memo(function ThemedText({
   variant = 'body',
   tone = 'text',
   centered,
@@ -45,7 +47,7 @@ export function Text({
       {...rest}
     />
   );
-}
+});
 
 export const Heading = (props: Props) => (
   <Text role="heading" variant="heading" {...props} />

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../contexts/ThemeContext';
 import {radius} from '../theme/metrics';
@@ -11,7 +12,12 @@ interface Props {
 }
 
 /** The whole row is the switch, so that it can be hit without looking. */
-export function Toggle({label, hint, value, onChange}: Props) {
+export const Toggle = memo(function ToggleRow({
+  label,
+  hint,
+  value,
+  onChange,
+}: Props) {
   const {colors} = useTheme();
   return (
     <ListRow
@@ -33,7 +39,7 @@ export function Toggle({label, hint, value, onChange}: Props) {
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   track: {width: 48, padding: 3, borderRadius: radius.round},

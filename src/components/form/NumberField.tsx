@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {memo, useRef} from 'react';
 import {StyleSheet, type TextInput, View} from 'react-native';
 import {toAsciiNumber} from '../../athletics/typedText';
 import type {Unit} from '../../contexts/format';
@@ -35,7 +35,11 @@ interface Props extends FieldProps {
   extraKey?: keyof typeof extraKeys;
 }
 
-export function NumberField({unit, extraKey, ...field}: Props) {
+export const NumberField = memo(function NumericField({
+  unit,
+  extraKey,
+  ...field
+}: Props) {
   const {t} = useLanguage();
   const {colors} = useTheme();
   const input = useRef<TextInput>(null);
@@ -76,7 +80,7 @@ export function NumberField({unit, extraKey, ...field}: Props) {
       )}
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({
   input: {writingDirection: 'ltr'},

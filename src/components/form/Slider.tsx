@@ -1,4 +1,5 @@
 import NativeSlider from '@react-native-community/slider';
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {roundTo} from '../../athletics/marks';
 import {clamp} from '../../athletics/range';
@@ -22,7 +23,7 @@ interface Props {
 }
 
 /** Drag to get near, then step to the exact value. */
-export function Slider({
+export const Slider = memo(function SteppedSlider({
   label,
   value,
   valueText,
@@ -71,7 +72,7 @@ export function Slider({
       />
     </Directed>
   );
-}
+});
 
 export function SliderCard({hint, ...slider}: Props & {hint?: string}) {
   return (

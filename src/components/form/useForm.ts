@@ -1,12 +1,13 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {getIn, useFormik} from 'formik';
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {type Schema, ValidationError} from 'yup';
 import {useLanguage, type Wording} from '../../contexts/LanguageContext';
 
 /** The name of a yup test whose error waits until the field is left. */
 export const UNFINISHED = 'unfinished';
 
-const WAITING = [UNFINISHED, 'optionality', 'required'];
+const DEFERRED_ERROR_TYPES = [UNFINISHED, 'optionality', 'required'];
 
 function check<Parsed>(schema: Schema<Parsed>, values: object) {
   try {
@@ -36,36 +37,52 @@ export function useForm<Values extends object, Parsed>(
     validateOnBlur: false,
     onSubmit: async (): Promise<unknown> => parsed && onSubmit?.(parsed),
   });
-  const {values, touched} = formik;
+  const {values, touched, submitCount} = formik;
+  const {setValues, setFieldValue, setFieldTouched} = formik;
   const {parsed, errors} = useMemo(
     () => check(schemaFor(wording, values), values),
     [schemaFor, wording, values],
   );
 
-  function errorAt(path: string) {
+  function getFieldError(path: string) {
     const error = errors.find(found => found.path === path);
-    const waits = WAITING.includes(error?.type ?? '') && !getIn(touched, path);
-    return waits ? undefined : error?.message;
+    // Leaving a field empty is not an error until the form is submitted.
+    const isFinal =
+      getIn(touched, path) && (getIn(values, path) !== '' || submitCount > 0);
+    const isDeferred =
+      DEFERRED_ERROR_TYPES.includes(error?.type ?? '') && !isFinal;
+    return isDeferred ? undefined : error?.message;
   }
+
+  // Stable handlers let memoized controls skip keystrokes in other fields.
+  const change = useCallback(
+    (patch: Partial<Values>) => setValues(before => ({...before, ...patch})),
+    [setValues],
+  );
+  const getFieldHandlers = useMemo(
+    () =>
+      weakMapMemoize((path: string) => ({
+        onChangeText(text: string) {
+          setFieldValue(path, text);
+          setFieldTouched(path, false);
+        },
+        onBlur() {
+          setFieldTouched(path, true);
+        },
+      })),
+    [setFieldValue, setFieldTouched],
+  );
 
   return {
     values,
     parsed,
     submit: formik.submitForm,
-    change: (patch: Partial<Values>) =>
-      formik.setValues(before => ({...before, ...patch})),
+    change,
+    setValues,
     field: (path: string) => ({
       value: getIn(values, path) as string,
-      error: errorAt(path),
-      onChangeText(text: string) {
-        formik.setFieldValue(path, text);
-        formik.setFieldTouched(path, false);
-      },
-      onBlur() {
-        if (getIn(values, path) !== '') {
-          formik.setFieldTouched(path, true);
-        }
-      },
+      error: getFieldError(path),
+      ...getFieldHandlers(path),
     }),
   };
 }

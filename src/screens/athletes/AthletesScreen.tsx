@@ -1,20 +1,15 @@
-import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {AthleteForm} from '../../components/athletes/AthleteForm';
-import {Button, IconButton} from '../../components/Button';
+import {Button} from '../../components/Button';
 import {Dialog} from '../../components/Dialog';
 import {EmptyState} from '../../components/EmptyState';
 import {SearchField} from '../../components/form/Field';
 import {Frame, ListBody, Pinned} from '../../components/Frame';
-import {Fill, Row} from '../../components/layout';
-import {ListRow} from '../../components/ListRow';
 import {routeIcons} from '../../components/routes';
 import {searchBy} from '../../components/search';
 import {StorageNotice} from '../../components/StorageNotice';
 import {showToast} from '../../components/Toasts';
 import {usePreferences} from '../../components/usePreferences';
-import {joinFacts} from '../../contexts/format';
 import {useLanguage} from '../../contexts/LanguageContext';
 import {
   useAthlete,
@@ -22,6 +17,7 @@ import {
   useRecords,
 } from '../../contexts/LogbookContext';
 import type {Entry} from '../../tasks/records/schemas';
+import {AthleteRow} from './AthleteRow';
 import {EditAthleteDialog} from './EditAthleteDialog';
 
 function countByAthlete(entries: readonly Entry[]) {
@@ -34,7 +30,6 @@ function countByAthlete(entries: readonly Entry[]) {
 
 export function AthletesScreen() {
   const {t} = useLanguage();
-  const navigation = useNavigation();
   const athletes = useAthletes();
   const {entries, allLoaded} = useRecords();
   const counts = useMemo(() => countByAthlete(entries), [entries]);
@@ -61,30 +56,12 @@ export function AthletesScreen() {
             message={searchable ? t('common.noMatch') : t('athletes.empty')}
           />
         }
-        renderItem={({item: {id, name, sex}}) => (
-          <Row style={styles.row}>
-            <Fill>
-              <ListRow
-                testID="athlete"
-                icon="person-running"
-                title={name}
-                hint={joinFacts(
-                  t(`sex.${sex}`),
-                  allLoaded &&
-                    t('counts.records', {count: counts.get(id) ?? 0}),
-                )}
-                onPress={() => navigation.navigate('athlete', {athleteId: id})}
-              />
-            </Fill>
-            <IconButton
-              icon="pen"
-              label={t('common.labelled', {
-                label: t('athletes.edit'),
-                value: name,
-              })}
-              onPress={() => setEditingId(id)}
-            />
-          </Row>
+        renderItem={({item}) => (
+          <AthleteRow
+            athlete={item}
+            recordCount={allLoaded ? (counts.get(item.id) ?? 0) : null}
+            onEdit={setEditingId}
+          />
         )}
       />
       <Pinned>
@@ -119,7 +96,3 @@ export function AthletesScreen() {
     </Frame>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {gap: 0},
-});

@@ -1,13 +1,12 @@
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {adjustTime, EVENT_SEX, WIND_RANGE} from '../../athletics/conditions';
 import {parseNumber} from '../../athletics/marks';
 import {clamp} from '../../athletics/range';
-import {type Sex, WIND_EVENTS} from '../../athletics/types';
+import type {Sex, WindEvent} from '../../athletics/types';
 import {useAthleteSex} from '../../components/athletes/CurrentAthlete';
 import {EmptyState} from '../../components/EmptyState';
 import {Labelled} from '../../components/form/Field';
 import {NumberField} from '../../components/form/NumberField';
-import {Select} from '../../components/form/Select';
 import {Slider} from '../../components/form/Slider';
 import {useForm} from '../../components/form/useForm';
 import {Body} from '../../components/Frame';
@@ -20,9 +19,9 @@ import {NO_VALUE} from '../../contexts/format';
 import {useLanguage} from '../../contexts/LanguageContext';
 import {useCurrentAthlete} from '../../contexts/LogbookContext';
 import {useTheme} from '../../contexts/ThemeContext';
-import {windEventName} from '../eventName';
 import {AdjustmentResult} from './AdjustmentResult';
 import {conditionsSchema, emptyForm, eventFor} from './conditionsForm';
+import {WindEventSelect} from './WindEventSelect';
 
 /** The picker cannot wrap, so event names get the wider column. */
 const COLUMN_SHARES = [1.55, 1];
@@ -35,10 +34,23 @@ export function ConditionsScreen() {
     emptyForm(useCurrentAthlete()?.sex ?? 'M'),
     conditionsSchema,
   );
-  const {values, parsed} = form;
+  const {values, parsed, change} = form;
   const [noReading, setNoReading] = useState(false);
-  const changeSex = (sex: Sex) =>
-    form.change({sex, event: eventFor(values.event, sex)});
+  const changeSex = useCallback(
+    (sex: Sex) => change({sex, event: eventFor(values.event, sex)}),
+    [change, values.event],
+  );
+  const changeEvent = useCallback(
+    (event: WindEvent) => {
+      setNoReading(false);
+      change({event, sex: EVENT_SEX[event] ?? values.sex});
+    },
+    [change, values.sex],
+  );
+  const changeWind = useCallback(
+    (windMs: number) => change({windMs: format.typed(windMs, 1)}),
+    [change, format],
+  );
   useAthleteSex(changeSex);
 
   const result = useMemo(() => {
@@ -57,18 +69,7 @@ export function ConditionsScreen() {
     <>
       <Body>
         <Columns shares={COLUMN_SHARES}>
-          <Select
-            label={t('common.event')}
-            choices={WIND_EVENTS.map(value => ({
-              value,
-              label: windEventName(wording, value),
-            }))}
-            value={values.event}
-            onChange={event => {
-              setNoReading(false);
-              form.change({event, sex: EVENT_SEX[event] ?? values.sex});
-            }}
-          />
+          <WindEventSelect value={values.event} onChange={changeEvent} />
           <NumberField
             label={t('common.time')}
             unit="s"
@@ -100,7 +101,7 @@ export function ConditionsScreen() {
             valueText={format.unit(format.signed(sliderMs, 1), 'mps')}
             range={WIND_RANGE}
             step={0.1}
-            onChange={windMs => form.change({windMs: format.typed(windMs, 1)})}
+            onChange={changeWind}
           />
         )}
         {values.event === '200' && (

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useMemo, useState} from 'react';
+import {memo, type ReactElement, useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {LoadingState} from '../../components/EmptyState';
 import {ListBody} from '../../components/Frame';
@@ -42,7 +42,7 @@ function DayHeading({day}: {day: Date}) {
   );
 }
 
-function renderItem({item}: {item: ListItem}) {
+const ItemRow = memo(function RecordListItem({item}: {item: ListItem}) {
   if ('day' in item) {
     return <DayHeading day={item.day} />;
   }
@@ -51,7 +51,9 @@ function renderItem({item}: {item: ListItem}) {
   ) : (
     <DrillRow drillId={item.drillId} entries={item.entries} />
   );
-}
+});
+
+const renderItem = ({item}: {item: ListItem}) => <ItemRow item={item} />;
 
 interface Props {
   entries: readonly Entry[];

@@ -1,7 +1,9 @@
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {planHurdles} from '../../athletics/hurdles';
+import type {Sex} from '../../athletics/types';
 import {useAthleteSex} from '../../components/athletes/CurrentAthlete';
 import {EmptyState} from '../../components/EmptyState';
+import {Labelled} from '../../components/form/Field';
 import {NumberField} from '../../components/form/NumberField';
 import {limitsOf} from '../../components/form/numberRule';
 import {useForm} from '../../components/form/useForm';
@@ -13,7 +15,6 @@ import {SexSwitch} from '../../components/Segmented';
 import {Toggle} from '../../components/Toggle';
 import {useLanguage} from '../../contexts/LanguageContext';
 import {useCurrentAthlete} from '../../contexts/LogbookContext';
-import {Labelled} from '../../components/form/Field';
 import {NO_RUN, planSchema, runSchema, TARGET} from './hurdleForm';
 import {PlanResult} from './PlanResult';
 import {RunFields} from './RunFields';
@@ -27,7 +28,9 @@ export function HurdlesScreen() {
   );
   const run = useForm({actualS: NO_RUN}, runSchema);
   const [comparing, setComparing] = useState(false);
-  useAthleteSex(sex => form.change({sex}));
+  const {change} = form;
+  const changeSex = useCallback((sex: Sex) => change({sex}), [change]);
+  useAthleteSex(changeSex);
 
   const plan = useMemo(
     () =>
@@ -56,10 +59,7 @@ export function HurdlesScreen() {
             {...form.field('targetS')}
           />
           <Labelled label={t('sex.label')}>
-            <SexSwitch
-              value={form.values.sex}
-              onChange={sex => form.change({sex})}
-            />
+            <SexSwitch value={form.values.sex} onChange={changeSex} />
           </Labelled>
         </Columns>
         {(plan || comparing) && (

@@ -1,8 +1,9 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {HURDLE_COUNT, segmentsOf} from '../../athletics/hurdles';
+import {roundTo} from '../../athletics/marks';
 import {Bar} from '../../components/Bar';
 import {Card} from '../../components/Card';
-import {Row} from '../../components/layout';
 import {Table} from '../../components/Table';
 import {Caption, Text} from '../../components/Text';
 import {useLanguage} from '../../contexts/LanguageContext';
@@ -15,6 +16,19 @@ const BAR_FROM_SHARE = 0.7;
 
 type Plan = Pick<RecordOf<'plan'>, 'rows' | 'runInS' | 'actualS'>;
 
+/** Memoized: to two decimals, relative speeds rarely change with the target. */
+const SpeedBar = memo(function RelativeSpeedBar({
+  relativeSpeed,
+}: {
+  relativeSpeed: number;
+}) {
+  return (
+    <View style={styles.bar}>
+      <Bar share={(relativeSpeed - BAR_FROM_SHARE) / (1 - BAR_FROM_SHARE)} />
+    </View>
+  );
+});
+
 export function PlanResult({record: plan}: {record: Plan}) {
   const {t, format} = useLanguage();
   const segments = segmentsOf(plan);
@@ -22,14 +36,10 @@ export function PlanResult({record: plan}: {record: Plan}) {
   const [slowest, fastest] = [Math.min(...speeds), Math.max(...speeds)];
 
   const splitWithBar = ({splitS, speedMs}: (typeof segments)[number]) => (
-    <Row style={styles.split}>
+    <>
       <Text variant="note">{format.number(splitS, 2)}</Text>
-      <View style={styles.bar}>
-        <Bar
-          share={(speedMs / fastest - BAR_FROM_SHARE) / (1 - BAR_FROM_SHARE)}
-        />
-      </View>
-    </Row>
+      <SpeedBar relativeSpeed={roundTo(speedMs / fastest, 2)} />
+    </>
   );
 
   return (
@@ -85,6 +95,5 @@ export function PlanResult({record: plan}: {record: Plan}) {
 
 const styles = StyleSheet.create({
   card: {paddingHorizontal: 6, paddingVertical: space.sm},
-  split: {gap: space.sm},
   bar: {flex: 1},
 });

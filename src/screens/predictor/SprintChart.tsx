@@ -1,3 +1,4 @@
+import {useDeferredValue} from 'react';
 import Svg from 'react-native-svg';
 import {VictoryAxis} from 'victory-native/lib/components/victory-axis';
 import {VictoryChart} from 'victory-native/lib/components/victory-chart';
@@ -19,6 +20,8 @@ export function SprintChart(
   const {t, format} = useLanguage();
   const {colors} = useTheme();
   const {d1M, t1S, d2M, t2S, targetM, predictedS} = prediction;
+  // Victory renders slowly, so the predicted time is painted before the chart.
+  const isChartVisible = useDeferredValue(true, false);
   const axisStyle = {
     axis: {stroke: colors.track},
     grid: {stroke: colors.track, strokeDasharray: '3,4'},
@@ -33,48 +36,50 @@ export function SprintChart(
         ['action', t('predictor.known')],
         ['accent', t('predictor.predicted')],
       ]}>
-      {width => (
-        <Svg width={width} height={HEIGHT}>
-          <VictoryChart
-            standalone={false}
-            width={width}
-            height={HEIGHT}
-            padding={PADDING}
-            minDomain={0}>
-            <VictoryAxis
-              style={axisStyle}
-              tickValues={DISTANCE_TICKS}
-              tickFormat={distM => format.metres(distM)}
-            />
-            <VictoryAxis
-              dependentAxis
-              style={axisStyle}
-              tickCount={4}
-              tickFormat={timeS => format.seconds(timeS, 0)}
-            />
-            <VictoryLine
-              {...AXES}
-              data={curvePoints(prediction)}
-              style={{data: {stroke: colors.action, strokeWidth: 2}}}
-            />
-            <VictoryScatter
-              {...AXES}
-              size={4.5}
-              data={[
-                {distM: d1M, timeS: t1S},
-                {distM: d2M, timeS: t2S},
-              ]}
-              style={{data: {fill: colors.action}}}
-            />
-            <VictoryScatter
-              {...AXES}
-              size={7}
-              data={[{distM: targetM, timeS: predictedS}]}
-              style={{data: {fill: colors.accent}}}
-            />
-          </VictoryChart>
-        </Svg>
-      )}
+      {width =>
+        isChartVisible && (
+          <Svg width={width} height={HEIGHT}>
+            <VictoryChart
+              standalone={false}
+              width={width}
+              height={HEIGHT}
+              padding={PADDING}
+              minDomain={0}>
+              <VictoryAxis
+                style={axisStyle}
+                tickValues={DISTANCE_TICKS}
+                tickFormat={distM => format.metres(distM)}
+              />
+              <VictoryAxis
+                dependentAxis
+                style={axisStyle}
+                tickCount={4}
+                tickFormat={timeS => format.seconds(timeS, 0)}
+              />
+              <VictoryLine
+                {...AXES}
+                data={curvePoints(prediction)}
+                style={{data: {stroke: colors.action, strokeWidth: 2}}}
+              />
+              <VictoryScatter
+                {...AXES}
+                size={4.5}
+                data={[
+                  {distM: d1M, timeS: t1S},
+                  {distM: d2M, timeS: t2S},
+                ]}
+                style={{data: {fill: colors.action}}}
+              />
+              <VictoryScatter
+                {...AXES}
+                size={7}
+                data={[{distM: targetM, timeS: predictedS}]}
+                style={{data: {fill: colors.accent}}}
+              />
+            </VictoryChart>
+          </Svg>
+        )
+      }
     </ChartArea>
   );
 }

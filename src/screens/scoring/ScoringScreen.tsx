@@ -1,21 +1,16 @@
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {handCorrectionS} from '../../athletics/conversion';
-import {tablesFor} from '../../athletics/scoring';
-import {VENUES} from '../../athletics/types';
 import {useAthleteSex} from '../../components/athletes/CurrentAthlete';
-import {Dropdown} from '../../components/Dropdown';
 import {EmptyState} from '../../components/EmptyState';
 import {NumberField} from '../../components/form/NumberField';
 import {useForm} from '../../components/form/useForm';
 import {Body} from '../../components/Frame';
-import {Columns, Pairs} from '../../components/layout';
+import {Columns} from '../../components/layout';
 import {routeIcons} from '../../components/routes';
 import {SaveBar} from '../../components/SaveBar';
-import {Segmented, SexSwitch} from '../../components/Segmented';
 import {Toggle} from '../../components/Toggle';
 import {useLanguage} from '../../contexts/LanguageContext';
 import {useCurrentAthlete} from '../../contexts/LogbookContext';
-import {eventName} from '../eventName';
 import {MARK_UNITS, markText} from './markText';
 import {SavedScores} from './SavedScores';
 import {ScoreResult} from './ScoreResult';
@@ -24,8 +19,11 @@ import {
   type Score,
   scoreOf,
   scoringSchema,
+  selectTable,
+  type TableKey,
   tableOf,
 } from './scoringForm';
+import {TableSelector} from './TableSelector';
 
 /** A walker's 3:45:12.34 needs more room than 1400 does. */
 const FIELD_SHARES = [1.9, 1];
@@ -37,30 +35,18 @@ export function ScoringScreen() {
     emptyForm(useCurrentAthlete()?.sex ?? 'M'),
     scoringSchema,
   );
-  const {values, parsed} = form;
+  const {values, parsed, setValues} = form;
   const table = tableOf(values);
   const handS = handCorrectionS(table);
   const score = useMemo(
     () => parsed && scoreOf(values, parsed.typed),
     [values, parsed],
   );
-  const events = useMemo(
-    () =>
-      tablesFor(values.sex, values.venue).map(({eventKey, group}) => ({
-        value: eventKey,
-        label: eventName(wording, eventKey),
-        group: wording.t(`scoring.groups.${group}`),
-      })),
-    [wording, values.sex, values.venue],
+  const changeTable = useCallback(
+    (patch: Partial<TableKey>) =>
+      setValues(previous => selectTable(previous, patch)),
+    [setValues],
   );
-
-  /** Points carry over to another event; a mark would mean nothing there. */
-  function changeTable(patch: Partial<typeof values>) {
-    const leavesMark =
-      values.direction === 'toPoints' &&
-      tableOf({...values, ...patch}).eventKey !== table.eventKey;
-    form.change(leavesMark ? {...patch, typed: ''} : patch);
-  }
   useAthleteSex(sex => changeTable({sex}));
 
   const fieldFor = (direction: Score['direction'], filled: string | null) =>
@@ -77,25 +63,7 @@ export function ScoringScreen() {
   return (
     <>
       <Body>
-        <Pairs>
-          <SexSwitch value={values.sex} onChange={sex => changeTable({sex})} />
-          <Segmented
-            label={t('scoring.venue')}
-            choices={VENUES.map(value => ({
-              value,
-              label: t(`scoring.${value}`),
-            }))}
-            value={values.venue}
-            onChange={venue => changeTable({venue})}
-          />
-        </Pairs>
-        <Dropdown
-          label={t('common.event')}
-          icon="flag-checkered"
-          choices={events}
-          value={table.eventKey}
-          onChange={eventKey => changeTable({eventKey})}
-        />
+        <TableSelector table={table} onChange={changeTable} />
         <Columns shares={FIELD_SHARES}>
           <NumberField
             label={t('scoring.performance')}

@@ -27,12 +27,19 @@ export const emptyForm = (sex: Sex): Values => ({
   typed: '',
 });
 
-export const tableOf = ({
-  eventKey,
-  sex,
-  venue,
-}: Pick<Score, 'eventKey' | 'sex' | 'venue'>) =>
+export type TableKey = Pick<Score, 'eventKey' | 'sex' | 'venue'>;
+
+export const tableOf = ({eventKey, sex, venue}: TableKey) =>
   nearestTable(eventKey, sex, venue);
+
+/** Keeps typed points when the event changes, but clears a typed mark. */
+export function selectTable(values: Values, patch: Partial<TableKey>): Values {
+  const next = {...values, ...patch};
+  const isOtherEvent = tableOf(next).eventKey !== tableOf(values).eventKey;
+  return isOtherEvent && values.direction === 'toPoints'
+    ? {...next, typed: ''}
+    : next;
+}
 
 export function scoringSchema(wording: Wording, values: Values) {
   const {unit} = tableOf(values);
