@@ -1,20 +1,12 @@
 import type {Controls} from '../../../dev/rig/rig';
 import type {AppDriver} from '../support/AppDriver';
+import {shortenTransitions} from '../support/shortenTransitions';
 import {createTranslator} from '../support/translator';
 import {visitCalculatorStates} from './calculators';
 import {createVisitContext, type InspectState} from './context';
 import {visitEmptyLists, visitRecordStates} from './records';
 import {visitSettingsStates} from './settings';
 import {visitDrillStates, visitTimerStates} from './timer';
-
-/** A duration of 0 would suppress the transitionend event that the drawer needs. */
-function shortenTransitions() {
-  const styleSheet = new CSSStyleSheet();
-  styleSheet.replaceSync(
-    '[style*="transition"] {transition-duration: 1ms !important}',
-  );
-  document.adoptedStyleSheets.push(styleSheet);
-}
 
 /** Launches the app, shows every screen in its main states and inspects each. */
 export async function visitScreenStates(

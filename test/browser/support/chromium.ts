@@ -18,4 +18,6 @@ function findChromiumOnPath() {
 
 export const getLaunchOptions = () => ({
   executablePath: process.env.CHROMIUM_PATH ?? findChromiumOnPath(),
+  // Without a GPU, software compositing uses less CPU than an emulated one.
+  args: ['--disable-gpu'],
 });
