@@ -1,7 +1,6 @@
 import {useMemo, useState} from 'react';
-import {AthleteForm} from '../../components/athletes/AthleteForm';
+import {AddAthleteDialog} from '../../components/athletes/AddAthleteDialog';
 import {Button} from '../../components/Button';
-import {Dialog} from '../../components/Dialog';
 import {EmptyState} from '../../components/EmptyState';
 import {SearchField} from '../../components/form/Field';
 import {Frame, ListBody, Pinned} from '../../components/Frame';
@@ -72,19 +71,17 @@ export function AthletesScreen() {
         />
       </Pinned>
       {adding && (
-        <Dialog title={t('athletes.add')} onClose={() => setAdding(false)}>
-          <AthleteForm
-            onSaved={({id}) => {
-              setAdding(false);
-              setQuery('');
-              showToast('success', t('save.done'));
-              // A lone sprinter's records are their own from the start.
-              if (athletes.length === 0) {
-                changePreferences({athleteId: id});
-              }
-            }}
-          />
-        </Dialog>
+        <AddAthleteDialog
+          onClose={() => setAdding(false)}
+          onAdded={athleteId => {
+            setQuery('');
+            showToast('success', t('save.done'));
+            // A lone sprinter's records are their own from the start.
+            if (athletes.length === 0) {
+              changePreferences({athleteId});
+            }
+          }}
+        />
       )}
       {editing && (
         <EditAthleteDialog

@@ -1,8 +1,7 @@
 import {useState} from 'react';
 import {v4 as uuid} from 'uuid';
-import {AthleteForm} from '../../components/athletes/AthleteForm';
+import {AddAthleteDialog} from '../../components/athletes/AddAthleteDialog';
 import {Button} from '../../components/Button';
-import {Dialog} from '../../components/Dialog';
 import {SliderCard} from '../../components/form/Slider';
 import {Body, Frame, Pinned} from '../../components/Frame';
 import {Pairs} from '../../components/layout';
@@ -128,14 +127,7 @@ export function DrillSetup() {
         />
       </Pinned>
       {adding && (
-        <Dialog title={t('athletes.add')} onClose={() => setAdding(false)}>
-          <AthleteForm
-            onSaved={({id}) => {
-              setAdding(false);
-              pick(id);
-            }}
-          />
-        </Dialog>
+        <AddAthleteDialog onAdded={pick} onClose={() => setAdding(false)} />
       )}
     </Frame>
   );

@@ -35,8 +35,8 @@ const RACES = [
 /** Holds the height of a label, to line a button up with the field beside it. */
 const BLANK_LABEL = '\u00a0';
 
-/** The fraction of the window height that stays visible above a new result. */
-const RESULT_OFFSET_RATIO = 0.25;
+/** The height of the result card, the header and the bars below the body. */
+const RESERVED_HEIGHT = 520;
 
 export function PredictorScreen() {
   const {t} = useLanguage();
@@ -64,7 +64,8 @@ export function PredictorScreen() {
   const {reducedMotion} = useTheme();
 
   function scrollToResult({nativeEvent: {layout}}: LayoutChangeEvent) {
-    const y = Math.max(0, layout.y - windowHeight * RESULT_OFFSET_RATIO);
+    const visibleFormHeight = Math.max(0, windowHeight - RESERVED_HEIGHT);
+    const y = Math.max(0, layout.y - visibleFormHeight);
     scrollView.current?.scrollTo({y, animated: !reducedMotion});
   }
 

@@ -14,7 +14,7 @@ async function visitHurdles(context: VisitContext) {
 }
 
 async function visitPredictor(context: VisitContext) {
-  const {inspect, openScreen, fillField, tapButton} = context;
+  const {app, inspect, openScreen, fillField, tapButton} = context;
   await openScreen('predictor.title');
   await inspect('predictor empty');
   await fillField('predictor.shorter', '60');
@@ -26,6 +26,7 @@ async function visitPredictor(context: VisitContext) {
   await inspect('predictor inconsistent');
   await fillField('predictor.shorterTime', '6.80');
   await tapButton('predictor.predict');
+  await app.getByRole('img').locator('svg').waitFor();
   await inspect('predictor result');
 }
 
