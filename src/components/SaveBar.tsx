@@ -6,7 +6,7 @@ import {Pairs} from './layout';
 import {type Saveable, useSave} from './useSave';
 
 /** The foot of every calculator: who the result is for, and Save. */
-export function SaveBar<Result>({
+export function SaveBar<Result extends object>({
   label,
   ...saveable
 }: Saveable<Result> & {label?: string}) {

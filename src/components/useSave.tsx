@@ -1,13 +1,14 @@
-import {useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {v4 as uuid} from 'uuid';
+import type {Sex} from '../athletics/types';
 import {useLanguage} from '../contexts/LanguageContext';
 import {
   useCurrentAthlete,
   useHasRecord,
   useLogbook,
 } from '../contexts/LogbookContext';
-import type {Entry} from '../tasks/records/schemas';
+import type {Athlete, Entry} from '../tasks/records/schemas';
 import {AthleteForm} from './athletes/AthleteForm';
 import {Button} from './Button';
 import {Dialog} from './Dialog';
@@ -21,13 +22,21 @@ export interface Stamp {
 }
 
 export interface Saveable<Result> {
-  /** Keeps its identity for as long as it is the same result. */
   result: Result | null;
   toEntry(result: Result, stamp: Stamp): Entry;
 }
 
+interface SaveAttempt {
+  /** Results are compared by value, because a form may recompute an equal one. */
+  resultJson: string;
+  entry: Entry;
+}
+
+const getResultSex = (result: object | null) =>
+  result && 'sex' in result ? (result.sex as Sex) : undefined;
+
 /** The one way that a tool's result becomes a record. */
-export function useSave<Result>(
+export function useSave<Result extends object>(
   {result, toEntry}: Saveable<Result>,
   onSaved?: (result: Result) => void,
 ) {
@@ -38,45 +47,55 @@ export function useSave<Result>(
   const currentId = useCurrentAthlete()?.id ?? null;
   const [prompting, setPrompting] = useState(false);
 
-  type Attempt = {result: Result; entry: Entry} | null;
-  const lastAttempt = useRef<Attempt>(null);
-  const [lastSaved, setLastSaved] = useState<Attempt>(null);
-  const isFor = (attempt: Attempt, athleteId: string | null) =>
-    attempt?.result === result && attempt?.entry.record.athleteId === athleteId;
-
-  const isSaved = useHasRecord(
-    isFor(lastSaved, currentId) ? lastSaved?.entry.record.id : undefined,
-  );
-
-  const stamped = (toSave: Result, athleteId: string | null) =>
-    toEntry(toSave, {
-      id: uuid(),
-      athleteId,
-      createdAt: new Date().toISOString(),
-    });
+  const resultJson = JSON.stringify(result);
+  const attempts = useRef<SaveAttempt[]>([]);
+  const [savedAttempts, setSavedAttempts] = useState<SaveAttempt[]>([]);
+  const isCurrentResult = (attempt: SaveAttempt) =>
+    attempt.resultJson === resultJson;
+  const findEntry = (candidates: SaveAttempt[], athleteId: string | null) =>
+    candidates
+      .filter(isCurrentResult)
+      .find(({entry}) => entry.record.athleteId === athleteId)?.entry;
+  const isSaved = useHasRecord(findEntry(savedAttempts, currentId)?.record.id);
 
   async function saveFor(athleteId: string | null) {
     if (result === null) {
       return;
     }
     // A second tap or a retry repeats the id, so the logbook keeps one record.
-    const attempt = (isFor(lastAttempt.current, athleteId) &&
-      lastAttempt.current) || {result, entry: stamped(result, athleteId)};
-    lastAttempt.current = attempt;
-    if (await write(logbook.add(attempt.entry))) {
-      setLastSaved(attempt);
+    let entry = findEntry(attempts.current, athleteId);
+    if (!entry) {
+      const createdAt = new Date().toISOString();
+      entry = toEntry(result, {id: uuid(), athleteId, createdAt});
+      attempts.current = [
+        ...attempts.current.filter(isCurrentResult),
+        {resultJson, entry},
+      ];
+    }
+    if (await write(logbook.add(entry))) {
+      setSavedAttempts(attempts.current);
       showToast('success', t('save.done'));
       onSaved?.(result);
     }
   }
 
-  function answerPrompt(athleteId: string | null) {
+  function selectOwner(athleteId: string | null) {
     setPrompting(false);
     changePreferences({athleteId});
-    saveFor(athleteId);
   }
 
-  const draft = prompting && result !== null && stamped(result, null).record;
+  // Selecting a new athlete applies their sex to the form, so the save waits
+  // until the result has been recomputed for it.
+  const [newAthlete, setNewAthlete] = useState<Athlete | null>(null);
+  const resultSex = getResultSex(result);
+  const saveForNewAthlete = useEffectEvent(saveFor);
+  useEffect(() => {
+    if (newAthlete && (!resultSex || resultSex === newAthlete.sex)) {
+      setNewAthlete(null);
+      saveForNewAthlete(newAthlete.id);
+    }
+  }, [newAthlete, resultSex]);
+
   return {
     isSaved,
     save() {
@@ -88,16 +107,22 @@ export function useSave<Result>(
         setPrompting(true);
       }
     },
-    prompt: draft && (
+    prompt: prompting && (
       <Dialog title={t('save.firstTitle')} onClose={() => setPrompting(false)}>
         <AthleteForm
-          athlete={'sex' in draft ? {sex: draft.sex} : undefined}
+          athlete={{sex: resultSex}}
           message={t('save.firstMessage')}
-          onSaved={({id}) => answerPrompt(id)}>
+          onSaved={athlete => {
+            selectOwner(athlete.id);
+            setNewAthlete(athlete);
+          }}>
           <Button
             look="onCard"
             label={t('save.unassigned')}
-            onPress={() => answerPrompt(null)}
+            onPress={() => {
+              selectOwner(null);
+              saveFor(null);
+            }}
           />
         </AthleteForm>
       </Dialog>

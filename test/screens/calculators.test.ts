@@ -172,7 +172,12 @@ describe('Hurdle Calculator', () => {
     test('is saved with the plan', async () => {
       const app = await enterRun();
       await pressButton('Save plan');
-      const actualS = Object.assign(Array(11).fill(null), {4: 20.95, 5: 25.63});
+      const actualS = [
+        ...Array(4).fill(null),
+        20.95,
+        25.63,
+        ...Array(5).fill(null),
+      ];
       expect(await readStoredRecords(app)).toMatchObject([{actualS}]);
     });
 
@@ -252,12 +257,15 @@ describe('Wind & Altitude', () => {
     ]);
   });
 
-  test('flags wind over +2.0, and over 4 m/s as rough', async () => {
+  test('flags wind over +2.0', async () => {
     await enterRace('2.0');
     expect(getFlags()).toEqual([]);
     await pressButton('Increase: Wind');
     expect(getFlags()).toEqual(['Wind over +2.0 m/s']);
-    await typeText(WIND, '-4.1');
+  });
+
+  test('flags wind beyond 4 m/s as rough', async () => {
+    await enterRace('-4.1');
     expect(getFlags()).toEqual(['Rough estimate']);
   });
 
