@@ -158,6 +158,27 @@ describe('controls', () => {
     expect(getNextTurn()).toContain('Next: Kofi');
   });
 
+  test('a Redo replaces the trial in a single write', async () => {
+    const app = await openDrill();
+    await runStart(app, 250);
+    let writeCount = 0;
+    app.store.faultFor = ({type}) =>
+      type === 'write' && ++writeCount > 1 && 'fail';
+    await runStart(app, 150, 'Redo');
+    expect(await readResults(app)).toEqual([[AMARA.id, 150]]);
+  });
+
+  test('a trial that was moved to another athlete cannot be redone', async () => {
+    const movedTrial = buildTrial({
+      athlete: LENA,
+      drillId: DRILL.id,
+      drillTurn: 0,
+    });
+    await renderApp({athletes: ATHLETES, drill: DRILL, entries: [movedTrial]});
+    await pressButton('Resume drill');
+    expect(getButton('Redo')).toBeDisabled();
+  });
+
   test('Undo deletes the last trial and returns to its turn', async () => {
     const app = await openDrill();
     await runStart(app, 150);

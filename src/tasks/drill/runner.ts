@@ -60,10 +60,13 @@ export function createDrillRunner(drill: Drill, host: DrillHost) {
     const {entries} = logbook.getSnapshot();
     const [trial] = findRecords(entries, {kind: 'trial', drillId: drill.id});
     const turn = trial?.drillTurn ?? -1;
+    // A trial that was moved to another athlete no longer belongs to its turn.
+    const isUndoable =
+      trial?.athleteId === athleteAt(drill, turn) && turn + 1 >= drill.turn;
     return {
       stage: {name: 'ready'},
       turn: playableFrom(Math.max(drill.turn, turn + 1)),
-      last: trial && turn + 1 >= drill.turn ? {turn, trial} : null,
+      last: isUndoable ? {turn, trial} : null,
     };
   }
 
@@ -121,11 +124,9 @@ export function createDrillRunner(drill: Drill, host: DrillHost) {
   async function file(turn: number, trial: Trial, replaced: Trial | null) {
     update({stage: {name: 'saving'}, last: {turn, trial}});
     try {
-      await logbook.add({kind: 'trial', record: trial});
-      // Only now, so that a redo which fails still leaves the first try.
-      if (replaced) {
-        await logbook.remove({kind: 'trial', record: replaced});
-      }
+      // A redo is a single write, so a failure leaves exactly one trial.
+      const entry = {kind: 'trial', record: trial} as const;
+      await (replaced ? logbook.upsert(entry) : logbook.add(entry));
     } catch {
       retrySave = () => file(turn, trial, replaced);
       update({stage: {name: 'unsaved'}});
@@ -153,7 +154,12 @@ export function createDrillRunner(drill: Drill, host: DrillHost) {
       update({stage: {name: 'paused', cause}, turn: turnBefore});
       return;
     }
-    const filing = {id: uuid(), athleteId, drillId: drill.id, drillTurn: turn};
+    const filing = {
+      id: replaced?.id ?? uuid(),
+      athleteId,
+      drillId: drill.id,
+      drillTurn: turn,
+    };
     await file(turn, {...outcome.trial, ...filing}, replaced);
   }
 

@@ -31,6 +31,8 @@ export interface Logbook {
   deleteAthlete(id: string, records: 'delete' | 'keep'): IfComplete<void>;
   /** Does nothing if the record is already here. */
   add(entry: Entry): Promise<void>;
+  /** Overwrites the record that has this id in one write, or adds it. */
+  upsert(entry: Entry): Promise<void>;
   remove(entry: Entry): Promise<void>;
   reassign(entry: Entry, athleteId: string | null): Promise<void>;
   /** Everything as it is stored, the ids of missing athletes included. */
@@ -96,6 +98,9 @@ export function createLogbook(device: {store: Store; clock: Clock}): Logbook {
     const checked = await ifComplete(async () => {});
     return checked.ok ? accept(await work()) : checked;
   }
+
+  const addEntry = (entry: Entry) =>
+    change(() => records[entry.kind].add([shelves.asStored(entry).record]));
 
   /** Resolves false if the record is certainly not stored. */
   async function editEntry({kind, record}: Entry, edit: Edit<AnyRecord>) {
@@ -181,8 +186,12 @@ export function createLogbook(device: {store: Store; clock: Clock}): Logbook {
         // Last, so that a deletion that was cut off can be asked for again.
         await athletes.editOne(id, () => null);
       }),
-    add: entry =>
-      change(() => records[entry.kind].add([shelves.asStored(entry).record])),
+    add: addEntry,
+    async upsert(entry) {
+      if (!(await editEntry(entry, () => entry.record))) {
+        await addEntry(entry);
+      }
+    },
     async remove(entry) {
       await editEntry(entry, () => null);
     },
