@@ -1,4 +1,4 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Preferences} from '../tasks/documents';
 import {documentThunk, readDocuments} from './documents';
 
@@ -9,27 +9,32 @@ const initialState: Preferences = {
   marksS: 5,
 };
 
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    preferencesPatched: (
+      state,
+      {payload}: PayloadAction<Partial<Preferences>>,
+    ) => ({...state, ...payload}),
+  },
+  extraReducers: builder =>
+    builder.addCase(
+      readDocuments.fulfilled,
+      (state, {payload}) => payload.preferences.value ?? state,
+    ),
+});
+
 /** Takes effect at once, and holds for this run even if it cannot be stored. */
 export const changePreferences = documentThunk<
   void,
   Partial<Preferences>,
-  {state: {preferences: Preferences}}
->('preferences/change', (_, {extra, getState}) =>
-  extra.preferences.write(getState().preferences),
-);
-
-export const preferencesSlice = createSlice({
-  name: 'preferences',
-  initialState,
-  reducers: {},
-  extraReducers: builder =>
-    builder
-      .addCase(
-        readDocuments.fulfilled,
-        (state, {payload}) => payload.preferences.value ?? state,
-      )
-      .addCase(changePreferences.pending, (state, {meta}) => ({
-        ...state,
-        ...meta.arg,
-      })),
+  {state: {preferences: Preferences; documentProblems: {unread: boolean}}}
+>('preferences/change', async (patch, {dispatch, extra, getState}) => {
+  // After a read error the state holds defaults, which must not replace stored values.
+  if (getState().documentProblems.unread) {
+    await dispatch(readDocuments());
+  }
+  dispatch(preferencesSlice.actions.preferencesPatched(patch));
+  await extra.preferences.write(getState().preferences);
 });

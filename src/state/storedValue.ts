@@ -31,9 +31,11 @@ function storedValue<Name extends keyof Values>(name: Name) {
     reducers: {},
     extraReducers: builder =>
       builder
-        .addCase(readDocuments.fulfilled, (_, {payload}) => {
+        .addCase(readDocuments.fulfilled, (state, {payload}) => {
           const readings: Readings = payload;
-          return readings[name].value;
+          return payload[name].problem === 'unread'
+            ? (state as Values[Name] | null)
+            : readings[name].value;
         })
         .addCase(save.fulfilled, (_, {meta}) => meta.arg),
   });

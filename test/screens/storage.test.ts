@@ -9,6 +9,7 @@ import {
   getRecordRows,
   KOFI,
   launchApp,
+  NOW,
   openScreen,
   pressButton,
   queryFigure,
@@ -155,6 +156,37 @@ describe('storage notices', () => {
     store.mend();
     await pressButton('Retry');
     expect(getButton('Athlete: Amara')).toBeVisible();
+  });
+
+  test('a change after a read error keeps the stored preferences', async () => {
+    const store = await createStore({
+      athletes: [AMARA],
+      preferences: {placementS: 20},
+    });
+    store.failReadsOf('preferences');
+    const app = await launchApp(store);
+    store.mend();
+    await pressButton('Next athlete');
+    await restartApp(app);
+    await pressButton('Start');
+    expect(queryFigure()).toBe('20');
+  });
+
+  test('a failed Retry keeps the calibration that had loaded', async () => {
+    const store = await createStore({
+      calibration: {
+        id: 'device',
+        offsetMs: 20,
+        samples: [],
+        updatedAt: NOW.toISOString(),
+      },
+    });
+    store.failReadsOf('trials');
+    const app = await launchApp(store);
+    store.failReadsOf('trials', 'calibration');
+    await pressButton('Retry');
+    await runStart(app, 150);
+    expect(queryFigure()).toBe('130');
   });
 
   test('damage is reported until OK, and hides no other record', async () => {
