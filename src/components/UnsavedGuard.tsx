@@ -4,32 +4,22 @@ import {
   usePreventRemove,
 } from '@react-navigation/native';
 import {useState} from 'react';
-import {useLanguage} from '../contexts/LanguageContext';
-import {Button} from './Button';
-import {ConfirmDialog} from './ConfirmDialog';
+import {DiscardDialog} from './DiscardDialog';
 
 /** Asks before a pushed screen is left: by arrow, hardware button or gesture. */
 export function UnsavedGuard({unsaved}: {unsaved: boolean}) {
-  const {t} = useLanguage();
   const navigation = useNavigation();
-  const [wayOut, setWayOut] = useState<NavigationAction | null>(null);
-  usePreventRemove(unsaved, ({data}) => setWayOut(data.action));
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
+  usePreventRemove(unsaved, ({data}) => setBlockedAction(data.action));
 
   return (
-    wayOut && (
-      <ConfirmDialog
-        title={t('save.leaveTitle')}
-        message={t('save.leaveMessage')}
-        onCancel={() => setWayOut(null)}>
-        <Button
-          look="danger"
-          label={t('common.discard')}
-          onPress={() => {
-            setWayOut(null);
-            navigation.dispatch(wayOut);
-          }}
-        />
-      </ConfirmDialog>
+    blockedAction && (
+      <DiscardDialog
+        onDiscard={() => navigation.dispatch(blockedAction)}
+        onClose={() => setBlockedAction(null)}
+      />
     )
   );
 }

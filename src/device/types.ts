@@ -106,6 +106,8 @@ export interface System {
   /** Holds the screen on until every holder has let go. */
   keepAwake(): Unsubscribe;
   onBackground(listener: () => void): Unsubscribe;
+  /** Replaces the default action of Android's back button while subscribed. */
+  onBackButton(listener: () => void): Unsubscribe;
   /** A call, an alarm or another app took the audio. */
   onAudioInterruption(listener: () => void): Unsubscribe;
 }

@@ -46,6 +46,7 @@ export interface Script extends Settings {
   stall(ms: number): void;
   background(): void;
   interrupt(): void;
+  pressBackButton(): void;
   /** The latest tones, cues and lines that really sounded, oldest first. */
   sounded: Sound[];
   onSound(listener: (sound: Sound) => void): Unsubscribe;

@@ -40,6 +40,7 @@ export function createScriptedDevice({
   const routeChanges = createListeners<Route>();
   const backgrounds = createListeners();
   const interruptions = createListeners();
+  const backButtonListeners = createListeners();
   const awakeHolds = createListeners();
 
   const blocks = createScriptedBlocks(settings);
@@ -64,6 +65,7 @@ export function createScriptedDevice({
       setColorScheme: () => {},
       keepAwake: () => awakeHolds.add(() => {}),
       onBackground: backgrounds.add,
+      onBackButton: backButtonListeners.add,
       onAudioInterruption: interruptions.add,
     },
   };
@@ -75,6 +77,7 @@ export function createScriptedDevice({
     stall: sensor.stall,
     background: () => backgrounds.emit(),
     interrupt: () => interruptions.emit(),
+    pressBackButton: () => backButtonListeners.emit(),
     pushOffNow() {
       blocks.push(clock.now());
     },

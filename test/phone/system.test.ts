@@ -45,6 +45,16 @@ describe.each(SYSTEMS)('the system on %s', os => {
     expect(listener).toHaveBeenCalledTimes(1);
   });
 
+  it('consumes a press of the back button', () => {
+    const {phone, reactNative} = launch(os);
+    const addListener = jest.spyOn(reactNative.BackHandler, 'addEventListener');
+    const listener = jest.fn();
+    phone.system.onBackButton(listener);
+    const [, handlePress] = addListener.mock.calls[0]!;
+    expect(handlePress({type: 'hardwareBackPress', timeStamp: 0})).toBe(true);
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
   it('reports audio interruptions until unsubscribed', () => {
     const {phone, native} = launch(os);
     const listener = jest.fn();

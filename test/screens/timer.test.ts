@@ -345,3 +345,22 @@ describe('options', () => {
     },
   );
 });
+
+describe("Android's back button", () => {
+  test('cancels a running start', async () => {
+    const app = await renderApp();
+    await pressButton('Start');
+    await act(async () => app.script.pressBackButton());
+    await app.advanceTime(START_DURATION_MS);
+    expect(getSounds(app)).toEqual([]);
+  });
+
+  test('asks before discarding a result', async () => {
+    const app = await renderApp();
+    await runStart(app, 150);
+    await act(async () => app.script.pressBackButton());
+    expect(screen.getByText('Leave without saving?')).toBeVisible();
+    await pressButton('Discard');
+    expect(queryFigure()).toBeNull();
+  });
+});

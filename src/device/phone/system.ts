@@ -2,7 +2,7 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
-import {Appearance, AppState} from 'react-native';
+import {Appearance, AppState, BackHandler} from 'react-native';
 import {getLocales} from 'react-native-localize';
 import type {System} from '../types';
 import StartAudio from './specs/NativeStartAudio';
@@ -35,6 +35,17 @@ export const system: System = {
         listener();
       }
     });
+    return () => subscription.remove();
+  },
+
+  onBackButton(listener) {
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        listener();
+        return true;
+      },
+    );
     return () => subscription.remove();
   },
 

@@ -1,6 +1,7 @@
 import {useDrawerStatus} from '@react-navigation/drawer';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {AthleteCarousel} from '../../components/athletes/CurrentAthlete';
+import {DiscardDialog} from '../../components/DiscardDialog';
 import {Body, Frame, Pinned} from '../../components/Frame';
 import {RoundButton, RoundButtons} from '../../components/RoundButton';
 import {Text} from '../../components/Text';
@@ -18,6 +19,7 @@ import {PhaseDial} from './dials';
 import {FreshResult} from './FreshResult';
 import {ReadyView} from './ReadyView';
 import {RunningView} from './RunningView';
+import {useBackButton} from './useBackButton';
 import {useDeviceStatus} from './useDeviceStatus';
 import {useRun} from './useRun';
 import {useStarter} from './useStarter';
@@ -48,6 +50,11 @@ export function TimerScreen() {
       abort('left_screen');
     }
   }, [menuOpen, abort]);
+
+  // This is the root screen, where the back button would close the app.
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  useBackButton(phase !== undefined, () => abort('cancelled'));
+  useBackButton(outcome !== undefined, () => setIsConfirmingDiscard(true));
 
   async function start() {
     const options = starter.options();
@@ -111,6 +118,12 @@ export function TimerScreen() {
         </>
       )}
       {prompt}
+      {outcome && isConfirmingDiscard && (
+        <DiscardDialog
+          onDiscard={() => run.dismiss(outcome)}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
     </Frame>
   );
 }
