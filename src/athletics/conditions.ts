@@ -22,8 +22,8 @@ export const EVENT_SEX: Record<WindEvent, Sex | null> = {
 
 export const LEGAL_WIND_MS = 2;
 export const HIGH_ALTITUDE_M = 1000;
-export const ROUGH_WIND_MS = 4;
-export const ROUGH_ALTITUDE_M = 2500;
+const ROUGH_WIND_MS = 4;
+const ROUGH_ALTITUDE_M = 2500;
 
 export interface Race {
   event: WindEvent;

@@ -5,10 +5,10 @@ import {accept, refuse} from './result';
 import type {Range} from './types';
 
 /** From a stretch with a fall in it to faster than any hurdler has run. */
-export const RUN_SPEED_RANGE: Range = {min: 2, max: 12};
+const RUN_SPEED_RANGE: Range = {min: 2, max: 12};
 
 /** Two presses of a stopwatch, each good to about a tenth. */
-export const TIMING_NOISE_S = 0.15;
+const TIMING_NOISE_S = 0.15;
 
 export type RunReason = 'out_of_order' | 'impossible';
 

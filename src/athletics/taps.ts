@@ -5,7 +5,7 @@ import {median} from './statistics';
 import type {Range, Sample} from './types';
 
 export const OFFSET_MS: Range = {min: -50, max: 200};
-export const TAP_MS: Range = {min: 0, max: 300};
+const TAP_MS: Range = {min: 0, max: 300};
 export const TAPS_NEEDED = 5;
 export const COUNT_IN_BEATS = 4;
 export const BEAT_MS = 600;
@@ -14,7 +14,7 @@ export const BEAT_MS = 600;
 export const BEAT_ENDS_MS = 400;
 
 /** A larger median is more likely the finger than the phone. */
-export const LIKELY_OFFSET_MS = 30;
+const LIKELY_OFFSET_MS = 30;
 
 const EARLY_TAPS_FOR_NO_DELAY = 3;
 const FRUITLESS_BEATS = 8;

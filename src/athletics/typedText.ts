@@ -15,6 +15,9 @@ const ZEROS = [
 const INVISIBLE =
   /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
+export const isBlank = (text: string) =>
+  text.replace(INVISIBLE, '').trim() === '';
+
 const LOOKALIKES: [RegExp, string][] = [
   [/[\u066b\u06d4·．﹒。｡]/g, '.'],
   [/[\u060c，﹐、､]/g, ','],

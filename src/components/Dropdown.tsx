@@ -6,6 +6,7 @@ import {useSurface} from './Card';
 import {ChoiceList, type ChoiceListProps, SEARCHABLE_FROM} from './ChoiceList';
 import {Dialog} from './Dialog';
 import {Icon, type IconName} from './Icon';
+import {Row} from './layout';
 import {Text} from './Text';
 import {Touch} from './Touch';
 
@@ -23,10 +24,10 @@ export function DropdownButton({label, icon, chosen, onPress}: ButtonProps) {
       aria-label={t('common.labelled', {label, value: chosen})}
       style={[useSurface(), styles.button]}
       onPress={onPress}>
-      <Icon name={icon} size={15} tone="action" />
-      <Text variant="strong" grow>
-        {chosen}
-      </Text>
+      <Row style={styles.value}>
+        <Icon name={icon} size={15} tone="action" />
+        <Text variant="strong">{chosen}</Text>
+      </Row>
       <Icon name="chevron-down" size={12} tone="muted" />
     </Touch>
   );
@@ -70,8 +71,11 @@ export function Dropdown<Value extends string | null | undefined>({
 const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
+    justifyContent: 'space-between',
     gap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
   },
+  // With flex: 1, Yoga would measure the button as if the label had no width.
+  value: {flexShrink: 1, gap: space.sm},
 });

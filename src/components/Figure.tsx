@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useLanguage} from '../contexts/LanguageContext';
 import {Text} from './Text';
 import {useAnnouncement} from './useAnnouncement';
 
@@ -13,7 +14,8 @@ interface Props {
 
 /** The one large number of a result. */
 export function Figure({label, value, hint}: Props) {
-  useAnnouncement(`${label}: ${value}`);
+  const {t} = useLanguage();
+  useAnnouncement(t('common.labelled', {label, value}));
   return (
     <View accessible style={styles.figure}>
       <Text variant="note" tone="muted" centered>

@@ -15,7 +15,6 @@ const DIRECTIONAL: readonly IconName[] = [
   'chevron-left',
   'chevron-right',
   'forward-step',
-  'backward-step',
 ];
 
 interface Props {

@@ -5,6 +5,7 @@ import {useSurface} from './Card';
 import {Icon, type IconName} from './Icon';
 import {Row} from './layout';
 import {Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 const looks = {
   info: {ground: 'row', ink: 'action', icon: 'circle-info'},
@@ -25,9 +26,11 @@ interface Props {
 
 export function Notice({message, look = 'caution', icon, action}: Props) {
   const {ground, ink, icon: usualIcon} = looks[look];
+  const isAlert = look !== 'info';
+  useAnnouncement(isAlert ? message : null);
   return (
     <View style={[useSurface(ground), styles.notice]}>
-      <Row role={look === 'info' ? undefined : 'alert'} aria-live="polite">
+      <Row role={isAlert ? 'alert' : undefined}>
         <Icon name={icon ?? usualIcon} tone={ink} />
         <Text variant="note" grow>
           {message}

@@ -6,10 +6,12 @@ import {AccessibilityInfo} from 'react-native';
  * Announces `message` to screen readers when it changes on the focused screen.
  * A live region would work on Android only.
  */
-export function useAnnouncement(message: string) {
+export function useAnnouncement(message: string | null) {
   useFocusEffect(
     useCallback(() => {
-      AccessibilityInfo.announceForAccessibility(message);
+      if (message) {
+        AccessibilityInfo.announceForAccessibility(message);
+      }
     }, [message]),
   );
 }

@@ -1,6 +1,7 @@
 import {type PropsWithChildren, useState} from 'react';
 import {v4 as uuid} from 'uuid';
 import {mixed, object, string} from 'yup';
+import {isBlank} from '../../athletics/typedText';
 import type {Sex} from '../../athletics/types';
 import {useLanguage, type Wording} from '../../contexts/LanguageContext';
 import {useLogbook, useLogbookPart} from '../../contexts/LogbookContext';
@@ -17,15 +18,13 @@ import {Notice} from '../Notice';
 import {SexSwitch} from '../Segmented';
 import {Text} from '../Text';
 
-const ONLY_INVISIBLE = /^[\s\u200b-\u200f\u202a-\u202e\u2060-\u2069]+$/;
-
-const tidy = (name: string) =>
-  name.replace(ONLY_INVISIBLE, '').normalize().trim().replace(/\s+/g, ' ');
+const normalizeName = (name: string) =>
+  isBlank(name) ? '' : name.normalize().trim().replace(/\s+/g, ' ');
 
 const schemaFor = ({t, format}: Wording) =>
   object({
     name: string()
-      .transform(tidy)
+      .transform(normalizeName)
       .required(t('athletes.nameMissing'))
       .test({
         message: t('athletes.nameTooLong', {

@@ -1,6 +1,6 @@
 import NativeSlider from '@react-native-community/slider';
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {roundTo} from '../../athletics/marks';
 import {clamp} from '../../athletics/range';
 import type {Range} from '../../athletics/types';
@@ -43,27 +43,36 @@ export const Slider = memo(function SteppedSlider({
         disabled={value <= range.min}
         onPress={() => moveTo(value - step)}
       />
-      <NativeSlider
+      {/* The library does not forward accessibility props to the iOS control. */}
+      <View
+        accessible
+        accessibilityRole="adjustable"
         aria-label={label}
-        aria-valuemin={range.min}
-        aria-valuemax={range.max}
-        aria-valuenow={value}
+        aria-valuemin={0}
+        aria-valuemax={stepsTo(range.max)}
+        aria-valuenow={stepsTo(value)}
         aria-valuetext={valueText}
-        // The native slider ignores aria-* props.
-        accessibilityLabel={label}
-        accessibilityValue={{text: valueText}}
-        // Counts steps: the library takes a value of 0 to mean the minimum.
-        value={stepsTo(value)}
-        step={1}
-        maximumValue={stepsTo(range.max)}
-        onValueChange={steps =>
-          steps !== stepsTo(value) && moveTo(range.min + steps * step)
+        accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
+        onAccessibilityAction={({nativeEvent: {actionName}}) =>
+          moveTo(actionName === 'increment' ? value + step : value - step)
         }
-        minimumTrackTintColor={colors.action}
-        maximumTrackTintColor={colors.outline}
-        thumbTintColor={colors.action}
-        style={styles.slider}
-      />
+        style={styles.container}>
+        <NativeSlider
+          aria-hidden
+          importantForAccessibility="no"
+          // Counts steps: the library takes a value of 0 to mean the minimum.
+          value={stepsTo(value)}
+          step={1}
+          maximumValue={stepsTo(range.max)}
+          onValueChange={steps =>
+            steps !== stepsTo(value) && moveTo(range.min + steps * step)
+          }
+          minimumTrackTintColor={colors.action}
+          maximumTrackTintColor={colors.outline}
+          thumbTintColor={colors.action}
+          style={styles.slider}
+        />
+      </View>
       <IconButton
         icon="plus"
         label={t('input.increase', {label})}
@@ -91,7 +100,8 @@ export function SliderCard({hint, ...slider}: Props & {hint?: string}) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
-  slider: {flex: 1, height: TOUCH_TARGET},
+  container: {flex: 1},
+  slider: {height: TOUCH_TARGET},
   card: {gap: 2, paddingBottom: 2},
   top: {justifyContent: 'space-between', flexWrap: 'wrap', rowGap: 0},
 });

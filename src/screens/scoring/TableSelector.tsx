@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {type ScoringTable, tablesFor} from '../../athletics/scoring';
 import {VENUES} from '../../athletics/types';
 import {Dropdown} from '../../components/Dropdown';
-import {Pairs} from '../../components/layout';
+import {Columns} from '../../components/layout';
 import {Segmented, SexSwitch} from '../../components/Segmented';
 import {useLanguage} from '../../contexts/LanguageContext';
 import {eventName} from '../eventName';
@@ -21,7 +21,7 @@ export const TableSelector = memo(function ScoringTableSelector({
   const {t} = wording;
   return (
     <>
-      <Pairs>
+      <Columns>
         <SexSwitch value={table.sex} onChange={sex => onChange({sex})} />
         <Segmented
           label={t('scoring.venue')}
@@ -29,7 +29,7 @@ export const TableSelector = memo(function ScoringTableSelector({
           value={table.venue}
           onChange={venue => onChange({venue})}
         />
-      </Pairs>
+      </Columns>
       <Dropdown
         label={t('common.event')}
         icon="flag-checkered"

@@ -8,7 +8,7 @@ import {
 } from './format';
 
 /** Some fifty times a trial with its trace. */
-export const MAX_ROW_LENGTH = 32_000;
+const MAX_ROW_LENGTH = 32_000;
 
 export const ROW_SEPARATOR = ',\n';
 

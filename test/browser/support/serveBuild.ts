@@ -3,7 +3,7 @@ import type {AddressInfo} from 'node:net';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 
-export const VITE_CONFIG_FILE = join(__dirname, '../../../dev/vite.config.mts');
+const VITE_CONFIG_FILE = join(__dirname, '../../../dev/vite.config.mts');
 
 /** Builds the browser app into a temporary directory and serves it on a free port. */
 export async function serveBuild(mode: 'development' | 'production') {

@@ -59,6 +59,8 @@ export async function selectPickerItem(label: string, itemLabel: string) {
 
 /** Drags the native slider to `stepCount` steps above its minimum. */
 export const dragSlider = (label: string, stepCount: number) =>
-  dispatchEvent(screen.getByLabelText(label), 'change', {
-    nativeEvent: {value: stepCount},
-  });
+  dispatchEvent(
+    screen.getByLabelText(label).findByProps({importantForAccessibility: 'no'}),
+    'valueChange',
+    stepCount,
+  );

@@ -97,7 +97,7 @@ export function createScreenProbe() {
       element.selectedIndex = Math.floor(fraction * element.length);
       element.dispatchEvent(new Event('change', {bubbles: true}));
     } else if (element.role === 'slider') {
-      tapSlider(element, fraction);
+      tapSlider(element.firstElementChild as HTMLElement, fraction);
     } else {
       element.click();
     }
