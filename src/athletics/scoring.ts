@@ -37,8 +37,7 @@ export interface ScoringTable {
 
 export const POINTS_RANGE: Range = {min: 0, max: 1400};
 
-/** Wide on purpose: a poor mark scores 0 and an outlandish one is capped. */
-export const MARK_RANGES: Record<MarkUnit, Range> = {
+const MARK_RANGES: Record<MarkUnit, Range> = {
   time: {min: 1, max: 24 * 3600},
   distance: {min: 0, max: 200},
   points: {min: 0, max: 20000},
@@ -125,4 +124,18 @@ export function marksScoringAs(
   }
   const ends = [markFor(table, points), bestMarkWithin(table, points)];
   return {min: Math.min(...ends), max: Math.max(...ends)};
+}
+
+const MAX_RATIO_TO_TOP_MARK = 3;
+
+/**
+ * A poor mark scores 0 and a very good one is capped. A mark that beats the top
+ * of the table threefold is in the wrong unit: 2.05 for 2:05, or 185 for 1.85 m.
+ */
+export function getMarkRange(table: ScoringTable): Range {
+  const {min, max} = MARK_RANGES[table.unit];
+  const topMark = markFor(table, POINTS_RANGE.max);
+  return table.unit === 'time'
+    ? {min: Math.floor(topMark / MAX_RATIO_TO_TOP_MARK), max}
+    : {min, max: Math.min(max, Math.ceil(topMark * MAX_RATIO_TO_TOP_MARK))};
 }

@@ -8,7 +8,7 @@ import {
 import {inRange} from '../../src/athletics/range';
 import {
   findTable,
-  MARK_RANGES,
+  getMarkRange,
   markFor,
   pointsFor,
   SCORING_GROUPS,
@@ -55,9 +55,7 @@ describe('the tables', () => {
     'all have a mark for %d that can be typed back',
     points => {
       for (const table of SCORING_TABLES) {
-        expect(inRange(markFor(table, points), MARK_RANGES[table.unit])).toBe(
-          true,
-        );
+        expect(inRange(markFor(table, points), getMarkRange(table))).toBe(true);
         expect(convertPoints(table, points, false).earns).toBe(points);
         expect(convertPoints(table, points, true).earns).toBe(points);
       }

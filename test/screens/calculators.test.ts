@@ -372,3 +372,20 @@ describe('Scoring Tables', () => {
     expect(await readStoredRecords(app)).toMatchObject([{points: 1206}]);
   });
 });
+
+test.each([
+  ['800 m', '2.05'],
+  ['Marathon', '2:45'],
+  ['High jump', '185'],
+])(
+  'Scoring Tables refuses a %s of %s, which is in the wrong unit',
+  async (event, text) => {
+    await openTool('Scoring Tables');
+    await pressButton(/^Event: /);
+    await typeText('Search', event);
+    await pressByRole('radio', event);
+    expect(await validateInput('Performance', text)).toEqual([
+      expect.stringMatching(/^Enter a value from/),
+    ]);
+  },
+);

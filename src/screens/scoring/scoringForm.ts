@@ -5,7 +5,7 @@ import {
   handCorrectionS,
 } from '../../athletics/conversion';
 import {nearestTable} from '../../athletics/relatedEvents';
-import {MARK_RANGES, POINTS_RANGE} from '../../athletics/scoring';
+import {getMarkRange, POINTS_RANGE} from '../../athletics/scoring';
 import type {Sex} from '../../athletics/types';
 import {requiredNumber} from '../../components/form/numberRule';
 import type {Stamp} from '../../components/useSave';
@@ -42,14 +42,15 @@ export function selectTable(values: Values, patch: Partial<TableKey>): Values {
 }
 
 export function scoringSchema(wording: Wording, values: Values) {
-  const {unit} = tableOf(values);
+  const table = tableOf(values);
+  const {unit} = table;
   return object({
     typed: requiredNumber(
       wording,
       values.direction === 'toMark'
         ? {range: POINTS_RANGE, unit: 'points', decimals: 0}
         : {
-            range: MARK_RANGES[unit],
+            range: getMarkRange(table),
             unit: MARK_UNITS[unit],
             decimals: unit === 'points' ? 0 : 2,
           },
