@@ -26,6 +26,11 @@ const calibrationSchema = v.object({
   updatedAt: v.pipe(v.string(), v.isoTimestamp()),
 });
 
+const drillOptionsSchema = v.object({
+  rounds: v.pipe(within(DRILL_ROUNDS), v.integer()),
+  restS: v.nullable(within(DRILL_REST_S)),
+});
+
 const preferencesSchema = v.object({
   /** Null once "Unassigned" was chosen; absent until anything was. */
   athleteId: v.nullish(v.string()),
@@ -33,13 +38,13 @@ const preferencesSchema = v.object({
   speakResult: v.boolean(),
   placementS: within(PAUSE_S),
   marksS: within(PAUSE_S),
+  lastDrillOptions: v.optional(drillOptionsSchema),
 });
 
 const drillSchema = v.object({
   id: v.string(),
   athleteIds: v.pipe(v.array(v.string()), v.nonEmpty()),
-  rounds: v.pipe(within(DRILL_ROUNDS), v.integer()),
-  restS: v.nullable(within(DRILL_REST_S)),
+  ...drillOptionsSchema.entries,
   /** No earlier turn is still to run. Saved trials may be further on. */
   turn: v.pipe(v.number(), v.integer(), v.minValue(0)),
 });

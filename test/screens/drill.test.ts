@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, within} from '@testing-library/react-native';
 import type {Drill} from '../../src/tasks/documents';
 import {
   AMARA,
@@ -69,6 +69,19 @@ describe('setup', () => {
     await pressButton('Select all');
     expect(screen.getByText('3 athletes · 18 starts')).toBeVisible();
     expect(getButton('Begin drill')).toBeEnabled();
+  });
+
+  test('the number of rounds is remembered for the next drill', async () => {
+    await openSetup();
+    await dragSlider('Rounds', 1);
+    await pressButton('Select all');
+    await pressButton('Begin drill');
+    await pressButton('End drill');
+    await pressButton('End drill');
+    await pressButton('Back');
+    await pressButton('Squad drill');
+    await pressButton('Select all');
+    expect(screen.getByText('3 athletes · 6 starts')).toBeVisible();
   });
 
   test('starts follow the picked order and are saved by name', async () => {
@@ -177,6 +190,31 @@ describe('controls', () => {
     await renderApp({athletes: ATHLETES, drill: DRILL, entries: [movedTrial]});
     await pressButton('Resume drill');
     expect(getButton('Redo')).toBeDisabled();
+  });
+
+  test('Undo after a Redo restores the first trial', async () => {
+    const app = await openDrill();
+    await runStart(app, 140);
+    await runStart(app, null, 'Redo');
+    await pressButton('Undo');
+    expect(await readResults(app)).toEqual([[AMARA.id, 140]]);
+  });
+
+  test('a double tap on Pause does not begin a start', async () => {
+    const app = await openDrill({restS: 30});
+    await runStart(app, 150);
+    await pressButton('Pause');
+    await app.advanceTime(150);
+    await pressButton('Start');
+    expect(getNextTurn()).toEqual(['Next: Kofi', 'Round 1 of 2 · Paused']);
+  });
+
+  test('a double tap on Skip skips one athlete', async () => {
+    const app = await openDrill();
+    await pressButton('Skip');
+    await app.advanceTime(150);
+    await pressButton('Skip');
+    expect(getNextTurn()).toEqual(['Next: Kofi', 'Round 1 of 2']);
   });
 
   test('Undo deletes the last trial and returns to its turn', async () => {
@@ -326,4 +364,17 @@ describe('summary', () => {
       ['Elite', 'Amara', '150 ms'],
     ]);
   });
+});
+
+test('athletes who tie share a step of the podium', async () => {
+  const entries = ATHLETES.map(athlete =>
+    buildTrial({athlete, drillId: DRILL.id}),
+  );
+  await renderApp({athletes: ATHLETES, entries});
+  await openScreen('History');
+  await pressButton(/^Squad drill/);
+  const options = {includeHiddenElements: true};
+  const podium = within(screen.getByTestId('podium', options));
+  expect(podium.getAllByText(/Amara|Kofi|Lena/, options)).toHaveLength(3);
+  expect(podium.getAllByText('150 ms', options)).toHaveLength(1);
 });

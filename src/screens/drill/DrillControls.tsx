@@ -4,6 +4,7 @@ import {RoundButton, RoundButtons} from '../../components/RoundButton';
 import {useWrite} from '../../components/Toasts';
 import {useLanguage} from '../../contexts/LanguageContext';
 import type {DrillRunner, DrillState} from '../../tasks/drill/runner';
+import {useDoubleTapGuard} from './useDoubleTapGuard';
 
 interface Props extends DrillState {
   runner: DrillRunner;
@@ -14,6 +15,9 @@ interface Props extends DrillState {
 export function DrillControls({runner, stage, last, complete, onEnd}: Props) {
   const {t} = useLanguage();
   const write = useWrite();
+  // Start replaces Pause in the same position, and Skip stays where it is.
+  const guardStartOrPause = useDoubleTapGuard();
+  const guardSkip = useDoubleTapGuard();
 
   if (stage.name === 'unsaved') {
     return (
@@ -53,14 +57,16 @@ export function DrillControls({runner, stage, last, complete, onEnd}: Props) {
         icon={resting ? 'pause' : 'play'}
         label={resting ? t('drill.pause') : t('timer.start')}
         disabled={saving}
-        onPress={resting ? () => runner.pause('cancelled') : runner.start}
+        onPress={guardStartOrPause(
+          resting ? () => runner.pause('cancelled') : runner.start,
+        )}
       />
       <RoundButton
         tone="card"
         icon="forward-step"
         label={t('drill.skip')}
         disabled={saving}
-        onPress={() => write(runner.skip())}
+        onPress={guardSkip(() => write(runner.skip()))}
       />
     </RoundButtons>
   );

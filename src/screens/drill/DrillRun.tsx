@@ -70,7 +70,7 @@ export function DrillRun({drill, onEnd}: {drill: Drill; onEnd(): void}) {
         )}
         {last && (
           <Row>
-            <Text variant="heading" grow>
+            <Text variant="heading" grow numberOfLines={2}>
               {last.trial ? lastName : t('drill.skipped', {name: lastName})}
             </Text>
             <Button

@@ -9,6 +9,7 @@ import {ChoiceRow} from '../../components/ListRow';
 import {Caption, Heading} from '../../components/Text';
 import {useWrite} from '../../components/Toasts';
 import {Toggle} from '../../components/Toggle';
+import {usePreferences} from '../../components/usePreferences';
 import {joinFacts} from '../../contexts/format';
 import {useLanguage} from '../../contexts/LanguageContext';
 import {useAthletes} from '../../contexts/LogbookContext';
@@ -25,9 +26,10 @@ export function DrillSetup() {
   const [athleteIds, setAthleteIds] = useState(
     everyone.length === 1 ? everyone : [],
   );
-  const [rounds, setRounds] = useState(6);
-  const [handsFree, setHandsFree] = useState(false);
-  const [restS, setRestS] = useState(60);
+  const [{lastDrillOptions}, changePreferences] = usePreferences();
+  const [rounds, setRounds] = useState(lastDrillOptions?.rounds ?? 6);
+  const [handsFree, setHandsFree] = useState(Boolean(lastDrillOptions?.restS));
+  const [restS, setRestS] = useState(lastDrillOptions?.restS ?? 60);
   const [adding, setAdding] = useState(false);
   const [drillId] = useState(() => uuid());
   const allPicked = athleteIds.length === everyone.length;
@@ -42,13 +44,9 @@ export function DrillSetup() {
     setAthleteIds(picked => [...new Set([...picked, ...ids])]);
 
   function begin() {
-    const drill = {
-      id: drillId,
-      athleteIds,
-      rounds,
-      restS: handsFree ? restS : null,
-      turn: 0,
-    };
+    const options = {rounds, restS: handsFree ? restS : null};
+    const drill = {id: drillId, athleteIds, ...options, turn: 0};
+    changePreferences({lastDrillOptions: options});
     write(dispatch(storedDrill.save(drill)).unwrap());
   }
 

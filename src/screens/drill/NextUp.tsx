@@ -22,7 +22,7 @@ export function NextUp({drill, turn, stage}: DrillState & {drill: Drill}) {
 
   return (
     <Card style={styles.card}>
-      <Text variant="title" centered>
+      <Text variant="title" centered numberOfLines={2}>
         {turn < turns ? call : t('drill.complete')}
       </Text>
       <Caption centered>

@@ -7,35 +7,51 @@ import {useAthleteName} from '../../contexts/LogbookContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {radius, space} from '../../theme/metrics';
 
+/** In display order. */
 const STEPS = [
-  {medal: 'gold', minHeight: 96},
-  {medal: 'silver', minHeight: 72},
-  {medal: 'bronze', minHeight: 54},
+  {rank: 2, medal: 'silver', minHeight: 72},
+  {rank: 1, medal: 'gold', minHeight: 96},
+  {rank: 3, medal: 'bronze', minHeight: 54},
 ] as const;
 
-function Step({athleteId, place, bestMs}: Standing) {
+const AthleteName = ({athleteId}: Pick<Standing, 'athleteId'>) => (
+  <Text variant="strong" centered numberOfLines={2}>
+    {useAthleteName(athleteId)}
+  </Text>
+);
+
+interface Props {
+  standings: readonly Standing[];
+}
+
+/** Athletes who tie share one step. */
+function Step({
+  rank,
+  medal,
+  minHeight,
+  standings,
+}: (typeof STEPS)[number] & Props) {
   const {format} = useLanguage();
   const {colors, lift} = useTheme();
-  const name = useAthleteName(athleteId);
-  const step = place && STEPS[place - 1];
-  if (!step) {
+  const medalists = standings.filter(standing => standing.place === rank);
+  if (!medalists[0]) {
     return null;
   }
   return (
-    <View style={styles.place}>
-      {place === 1 && <Icon name="crown" size={22} tone="accent" />}
-      <Text variant="strong" centered>
-        {name}
-      </Text>
-      <Caption>{format.ms(bestMs)}</Caption>
+    <View style={styles.column}>
+      {rank === 1 && <Icon name="crown" size={22} tone="accent" />}
+      {medalists.map(({athleteId}) => (
+        <AthleteName key={athleteId} athleteId={athleteId} />
+      ))}
+      <Caption>{format.ms(medalists[0].bestMs)}</Caption>
       <View
         style={[
           styles.step,
           lift,
-          {minHeight: step.minHeight, backgroundColor: colors[step.medal]},
+          {minHeight, backgroundColor: colors[medal]},
         ]}>
         <Text variant="display" tone="onMedal">
-          {format.number(place)}
+          {format.number(rank)}
         </Text>
       </View>
     </View>
@@ -43,13 +59,12 @@ function Step({athleteId, place, bestMs}: Standing) {
 }
 
 /** The list below it says the same, so screen readers pass it over. */
-export function Podium({standings}: {standings: readonly Standing[]}) {
-  const [first, second, third] = standings;
+export function Podium({standings}: Props) {
   return (
     <View aria-hidden testID="podium" style={styles.podium}>
-      {[second, first, third].map(
-        standing => standing && <Step key={standing.athleteId} {...standing} />,
-      )}
+      {STEPS.map(step => (
+        <Step key={step.rank} {...step} standings={standings} />
+      ))}
     </View>
   );
 }
@@ -61,7 +76,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.sm,
   },
-  place: {flex: 1, maxWidth: 120, alignItems: 'center', gap: 2},
+  column: {flex: 1, maxWidth: 120, alignItems: 'center', gap: 2},
   step: {
     alignSelf: 'stretch',
     alignItems: 'center',

@@ -21,8 +21,14 @@ export interface DrillState {
   stage: DrillStage;
   /** The next turn to run; the number of turns once all are done. */
   turn: number;
-  /** The turn that can be undone or redone. A skipped one has no trial. */
-  last: {turn: number; trial: Trial | null} | null;
+  /** The turn that can be undone or redone. */
+  last: {
+    turn: number;
+    /** Null for a skipped turn. */
+    trial: Trial | null;
+    /** The trial that a redo overwrote. Undo restores it. */
+    replaced?: Trial | null;
+  } | null;
 }
 
 export interface DrillHost {
@@ -122,7 +128,7 @@ export function createDrillRunner(drill: Drill, host: DrillHost) {
   }
 
   async function file(turn: number, trial: Trial, replaced: Trial | null) {
-    update({stage: {name: 'saving'}, last: {turn, trial}});
+    update({stage: {name: 'saving'}, last: {turn, trial, replaced}});
     try {
       // A redo is a single write, so a failure leaves exactly one trial.
       const entry = {kind: 'trial', record: trial} as const;
@@ -133,7 +139,7 @@ export function createDrillRunner(drill: Drill, host: DrillHost) {
       host.onSaveFailed(trial);
       return;
     }
-    moveOn({turn, trial}, drill.restS);
+    moveOn({turn, trial, replaced}, drill.restS);
   }
 
   async function play(turn: number, replaced: Trial | null) {
@@ -161,6 +167,19 @@ export function createDrillRunner(drill: Drill, host: DrillHost) {
       drillTurn: turn,
     };
     await file(turn, {...outcome.trial, ...filing}, replaced);
+  }
+
+  async function restoreTrial(turn: number, trial: Trial) {
+    await logbook.upsert({kind: 'trial', record: trial});
+    update({last: {turn, trial}});
+  }
+
+  async function revertTurn(turn: number, trial: Trial | null) {
+    await host.saveTurn(turn);
+    if (trial) {
+      await logbook.remove({kind: 'trial', record: trial});
+    }
+    update({turn: playableFrom(turn), last: null});
   }
 
   /** Rejects if a write fails, and the drill then stays where it was. */
@@ -195,14 +214,15 @@ export function createDrillRunner(drill: Drill, host: DrillHost) {
     },
     async undo() {
       const {last} = state;
-      if (last && takeOver()) {
-        await whileSaving(async () => {
-          await host.saveTurn(last.turn);
-          if (last.trial) {
-            await logbook.remove({kind: 'trial', record: last.trial});
-          }
-        });
-        update({turn: playableFrom(last.turn), last: null});
+      if (!last || !takeOver()) {
+        return;
+      }
+      const {turn, trial, replaced} = last;
+      await whileSaving(() =>
+        replaced ? restoreTrial(turn, replaced) : revertTurn(turn, trial),
+      );
+      if (drill.restS !== null) {
+        update({stage: {name: 'paused', cause: 'cancelled'}});
       }
     },
     retrySave() {

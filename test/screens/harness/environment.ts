@@ -1,6 +1,6 @@
 import {format} from 'node:util';
 import {cleanupAsync} from '@testing-library/react-native';
-import {NativeModules} from 'react-native';
+import {Dimensions, NativeModules} from 'react-native';
 import {dependencies} from '../../../package.json';
 import {NOW} from './fixtures';
 
@@ -18,6 +18,9 @@ const [major, minor, patch] = dependencies['react-native']
 jest
   .spyOn(NativeModules.PlatformConstants, 'getConstants')
   .mockReturnValue({reactNativeVersion: {major, minor, patch}});
+
+// The preset reports fontScale 2, which selects the large-text layouts.
+Dimensions.set({window: {width: 390, height: 844, scale: 3, fontScale: 1}});
 
 // Jest raises this to 100, which slows the stack that React captures per element.
 Error.stackTraceLimit = 10;
