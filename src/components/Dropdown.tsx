@@ -26,7 +26,9 @@ export function DropdownButton({label, icon, chosen, onPress}: ButtonProps) {
       onPress={onPress}>
       <Row style={styles.value}>
         <Icon name={icon} size={15} tone="action" />
-        <Text variant="strong">{chosen}</Text>
+        <Text variant="strong" numberOfLines={2}>
+          {chosen}
+        </Text>
       </Row>
       <Icon name="chevron-down" size={12} tone="muted" />
     </Touch>

@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
   ...typeScale,
   text: {
     flexShrink: 1,
+    minWidth: 0,
     maxWidth: '100%',
     // iOS mirrors text in an RTL layout only if textAlign is set.
     textAlign: Platform.select({ios: 'left'}),

@@ -25,6 +25,8 @@ export function showToast(type: Look, message: string, action?: Action) {
     type,
     text1: message,
     props: {action},
+    // An error that offers a retry stays until it is used or swiped away.
+    autoHide: !(type === 'error' && action),
     visibilityTime: looks[type].shownMs,
   });
   AccessibilityInfo.announceForAccessibility(message);
@@ -104,6 +106,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     justifyContent: 'center',
     flexWrap: 'wrap',
+    alignContent: 'center',
     rowGap: 0,
   },
   message: {maxWidth: '100%', paddingVertical: space.sm, gap: space.sm},

@@ -75,3 +75,17 @@ test('content is at most 560 px wide on a tablet', async ({app, page}) => {
   const toolBar = (await app.getByRole('tablist').boundingBox())!;
   expect(toolBar.width).toBeLessThanOrEqual(560);
 });
+
+test('an unbroken 60-character name leaves the header button on screen', async ({
+  app,
+}) => {
+  await app.launch();
+  await app.openScreen('Athletes');
+  await app.tapButton('Add athlete');
+  await app.fillField('Name', 'W'.repeat(60));
+  await app.tapButton('Save');
+  await app.getByTestId('athlete').click();
+  await expect(app.getByRole('button', 'Edit athlete')).toBeInViewport({
+    ratio: 1,
+  });
+});

@@ -125,11 +125,12 @@ describe('record', () => {
     expect(await readStoredRecords(app)).toEqual(RECORDS);
   });
 
-  test('an Undo that fails is offered again', async () => {
+  test('an Undo that fails is offered until it succeeds', async () => {
     const app = await openNewestRecord();
     await pressButton('Delete');
     app.store.failWrites();
     await pressButton('Undo');
+    await app.advanceTime(60_000);
     expect(screen.getByText('Could not save')).toBeOnTheScreen();
 
     app.store.mend();

@@ -58,7 +58,10 @@ export function AthleteCarousel() {
         })}
         style={styles.name}
         onPress={open}>
-        <Text variant={largeText ? 'strong' : 'title'} centered>
+        <Text
+          variant={largeText ? 'strong' : 'title'}
+          centered
+          numberOfLines={2}>
           {name}
         </Text>
         <Icon name="caret-down" size={14} />

@@ -35,20 +35,20 @@ export function RecordScreen({route, navigation}: StackProps<'record'>) {
   const [moving, setMoving] = useState(false);
 
   /** The offer stays until it works: the toast holds the record's last copy. */
-  function offerUndo(message: string, deleted: Entry) {
-    showToast('info', message, {
+  function offerUndo(type: 'info' | 'error', deleted: Entry) {
+    showToast(type, type === 'info' ? t('history.deleted') : t('save.failed'), {
       label: t('common.undo'),
       onPress: () =>
-        logbook.add(deleted).catch(() => offerUndo(t('save.failed'), deleted)),
+        logbook.add(deleted).catch(() => offerUndo('error', deleted)),
     });
   }
 
-  async function remove(doomed: Entry) {
-    if (await write(logbook.remove(doomed))) {
+  async function deleteRecord(target: Entry) {
+    if (await write(logbook.remove(target))) {
       if (navigation.isFocused()) {
         navigation.goBack();
       }
-      offerUndo(t('history.deleted'), doomed);
+      offerUndo('info', target);
     }
   }
 
@@ -91,7 +91,7 @@ export function RecordScreen({route, navigation}: StackProps<'record'>) {
             look="danger"
             icon="trash"
             label={t('common.delete')}
-            onPress={() => remove(entry)}
+            onPress={() => deleteRecord(entry)}
           />
         </Pairs>
       </Pinned>

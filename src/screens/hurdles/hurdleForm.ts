@@ -56,7 +56,8 @@ export const runSchema = (wording: Wording) =>
         return (
           run.ok ||
           createError({
-            type: UNFINISHED,
+            // A whole number may be the first digits of a valid time.
+            type: Number.isInteger(times[run.index]) ? UNFINISHED : 'run',
             path: `${path}[${run.index}]`,
             message: wording.t(`hurdles.${run.reason}`),
           })

@@ -20,6 +20,12 @@ export const PredictionResult = memo(function Prediction({record}: Props) {
   const prediction = predictSprint(record);
   const likely = prediction.ok ? prediction.value.likely : null;
   const distance = format.metres(record.targetM);
+  const isKnownDistance = [record.d1M, record.d2M].includes(record.targetM);
+  const accuracyHint = likely
+    ? t('predictor.likely', {
+        range: format.range(format.time(likely.min), format.time(likely.max)),
+      })
+    : t('predictor.powerHint');
 
   return (
     <>
@@ -27,16 +33,7 @@ export const PredictionResult = memo(function Prediction({record}: Props) {
         <Figure
           label={distance}
           value={format.time(record.predictedS)}
-          hint={
-            likely
-              ? t('predictor.likely', {
-                  range: format.range(
-                    format.time(likely.min),
-                    format.time(likely.max),
-                  ),
-                })
-              : t('predictor.powerHint')
-          }
+          hint={isKnownDistance ? undefined : accuracyHint}
         />
         <SprintChart {...record} />
       </Card>
