@@ -10,6 +10,7 @@ import {
   getScreenTitle,
   getSounds,
   getTexts,
+  getTextsByRole,
   KOFI,
   LENA,
   openScreen,
@@ -190,6 +191,13 @@ describe('controls', () => {
     await renderApp({athletes: ATHLETES, drill: DRILL, entries: [movedTrial]});
     await pressButton('Resume drill');
     expect(getButton('Redo')).toBeDisabled();
+  });
+
+  test('a redone trial no longer counts as the best', async () => {
+    const app = await openDrill();
+    await runStart(app, 120);
+    await runStart(app, 160, 'Redo');
+    expect(getTextsByRole('group')).toContainEqual(['160 ms', 'Best']);
   });
 
   test('Undo after a Redo restores the first trial', async () => {

@@ -1,26 +1,28 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {beatsBest, bestOf, summarize} from '../../athletics/progress';
 import {Badge} from '../../components/Badge';
 import {Pairs} from '../../components/layout';
 import {StatTile} from '../../components/StatTile';
 import {useLanguage} from '../../contexts/LanguageContext';
-import {useRecords} from '../../contexts/LogbookContext';
+import {useLogbook, useLogbookPart} from '../../contexts/LogbookContext';
 import {findEntries, findRecords} from '../../tasks/records/queries';
 import type {Entry} from '../../tasks/records/schemas';
 import type {MeasuredTrial} from '../../tasks/start/sequence';
 import {TrialResult} from './TrialResult';
 
 interface Props {
-  trial: MeasuredTrial;
+  /** In a drill, `id` is also the id of the trial that a redo overwrites. */
+  trial: MeasuredTrial & {id?: string};
   athleteId: string | null;
 }
 
 /** Counts this start once, whether or not it has been saved yet. */
-function formOf(entries: readonly Entry[], {trial, athleteId}: Props) {
+function computeStats(entries: readonly Entry[], {trial, athleteId}: Props) {
   const theirs = findEntries(entries, {athleteId});
   const others = (day?: number) =>
     findRecords(theirs, {kind: 'trial', day}).filter(
-      ({startedAt}) => startedAt !== trial.startedAt,
+      ({id, startedAt}) => id !== trial.id && startedAt !== trial.startedAt,
     );
   const fresh = {...trial, athleteId};
   const earlier = others();
@@ -35,29 +37,36 @@ function formOf(entries: readonly Entry[], {trial, athleteId}: Props) {
 /** A start that has just happened, beside the athlete's other ones. */
 export function FreshResult({trial, athleteId}: Props) {
   const {t, format} = useLanguage();
-  const {entries, allLoaded} = useRecords();
-  const form = useMemo(
+  const {getSnapshot} = useLogbook();
+  const allLoaded = useLogbookPart('loaded') === 'all';
+  const isFocused = useIsFocused();
+  // Saving this trial does not change the statistics, so they are recomputed on
+  // focus instead of on every logbook change.
+  const stats = useMemo(
     () =>
-      allLoaded && athleteId !== null && formOf(entries, {trial, athleteId}),
-    [allLoaded, entries, trial, athleteId],
+      isFocused &&
+      allLoaded &&
+      athleteId !== null &&
+      computeStats(getSnapshot().entries, {trial, athleteId}),
+    [isFocused, allLoaded, getSnapshot, trial, athleteId],
   );
 
   return (
     <TrialResult record={trial}>
-      {form && form.isNewBest && (
+      {stats && stats.isNewBest && (
         <Badge tone="accent" icon="medal" label={t('stats.newBest')} />
       )}
-      {form && (
+      {stats && (
         <Pairs>
           <StatTile
             icon="medal"
             label={t('stats.best')}
-            value={format.ms(form.bestMs)}
+            value={format.ms(stats.bestMs)}
           />
           <StatTile
             icon="chart-simple"
             label={t('stats.medianToday')}
-            value={format.ms(form.todayMs)}
+            value={format.ms(stats.todayMs)}
           />
         </Pairs>
       )}
