@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../contexts/ThemeContext';
 import {radius} from '../theme/metrics';
@@ -9,7 +10,10 @@ interface Props {
   tone?: Tone;
 }
 
-export function Bar({share = 1, tone = 'action'}: Props) {
+export const Bar = memo(function FilledBar({
+  share = 1,
+  tone = 'action',
+}: Props) {
   const {colors} = useTheme();
   return (
     <View
@@ -19,7 +23,7 @@ export function Bar({share = 1, tone = 'action'}: Props) {
       ]}
     />
   );
-}
+});
 
 export function ProgressBar({label, share}: {label: string; share: number}) {
   const {colors} = useTheme();

@@ -1,8 +1,8 @@
-import {memo, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTheme} from '../contexts/ThemeContext';
 import {radius, space} from '../theme/metrics';
-import {Text} from './Text';
+import {Caption, Text} from './Text';
 
 const WIDTH_PER_COLUMN = 64;
 
@@ -10,44 +10,10 @@ export interface Column<Item> {
   title: string;
   /** Its share of the width. */
   flex?: number;
-  strong?: boolean;
   /** Starts at the leading edge, as the first column does. */
   leading?: boolean;
-  cell(item: Item, index: number): ReactNode;
+  cell(item: Item): ReactNode;
 }
-
-const CELL_TEXT_PROPS = {
-  header: {variant: 'caption', tone: 'muted'},
-  strong: {variant: 'strong'},
-  plain: {variant: 'note'},
-} as const;
-
-interface CellProps {
-  kind: keyof typeof CELL_TEXT_PROPS;
-  flex: number;
-  alignEnd: boolean;
-  content: ReactNode;
-}
-
-/** Memoized, so that a keystroke re-renders only the cells whose text changes. */
-const Cell = memo(function TableCell({
-  kind,
-  flex,
-  alignEnd,
-  content,
-}: CellProps) {
-  return (
-    <View
-      role={kind === 'header' ? 'columnheader' : 'cell'}
-      style={[styles.cell, alignEnd && styles.alignEnd, {flex}]}>
-      {typeof content === 'string' ? (
-        <Text {...CELL_TEXT_PROPS[kind]}>{content}</Text>
-      ) : (
-        content
-      )}
-    </View>
-  );
-});
 
 interface Props<Item> {
   columns: readonly Column<Item>[];
@@ -57,24 +23,22 @@ interface Props<Item> {
 export function Table<Item>({columns, items}: Props<Item>) {
   const {colors, fontScale, largeText} = useTheme();
   const tinted = [styles.row, {backgroundColor: colors.row}];
-  const getCellLayout = (
-    {flex = 1, leading}: Column<Item>,
-    columnIndex: number,
-  ) => ({
-    flex,
-    alignEnd: columnIndex > 0 && !leading,
-  });
+  const cellStyles = columns.map(({flex = 1, leading}, columnIndex) => [
+    styles.cell,
+    columnIndex > 0 && !leading && styles.alignEnd,
+    {flex},
+  ]);
 
   const table = (
     <View role="table" style={styles.table}>
       <View role="row" style={styles.row}>
-        {columns.map((column, columnIndex) => (
-          <Cell
+        {columns.map(({title}, columnIndex) => (
+          <View
             key={columnIndex}
-            kind="header"
-            content={column.title}
-            {...getCellLayout(column, columnIndex)}
-          />
+            role="columnheader"
+            style={cellStyles[columnIndex]}>
+            <Caption>{title}</Caption>
+          </View>
         ))}
       </View>
       {items.map((item, rowIndex) => (
@@ -83,14 +47,21 @@ export function Table<Item>({columns, items}: Props<Item>) {
           accessible
           role="row"
           style={rowIndex % 2 === 0 ? tinted : styles.row}>
-          {columns.map((column, columnIndex) => (
-            <Cell
-              key={columnIndex}
-              kind={column.strong ? 'strong' : 'plain'}
-              content={column.cell(item, rowIndex)}
-              {...getCellLayout(column, columnIndex)}
-            />
-          ))}
+          {columns.map(({cell}, columnIndex) => {
+            const content = cell(item);
+            return (
+              <View
+                key={columnIndex}
+                role="cell"
+                style={cellStyles[columnIndex]}>
+                {typeof content === 'string' ? (
+                  <Text variant="note">{content}</Text>
+                ) : (
+                  content
+                )}
+              </View>
+            );
+          })}
         </View>
       ))}
     </View>

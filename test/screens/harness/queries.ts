@@ -15,8 +15,10 @@ export const getButton = (name: Name) =>
 
 export const getField = (label: string) => screen.getByLabelText(label);
 
-const getTextContent = (text: Element) =>
-  text.children.join('').replaceAll('\u00a0', ' ');
+const getTextContent = (node: Element | string): string =>
+  typeof node === 'string'
+    ? node.replaceAll('\u00a0', ' ')
+    : node.children.map(getTextContent).join('');
 
 /** The visible strings inside `element`, in reading order, without icons. */
 export const getTexts = (element: Element) =>
