@@ -12,7 +12,7 @@ export interface Column<Item> {
   flex?: number;
   /** Starts at the leading edge, as the first column does. */
   leading?: boolean;
-  cell(item: Item): ReactNode;
+  renderCell(item: Item): ReactNode;
 }
 
 interface Props<Item> {
@@ -47,8 +47,8 @@ export function Table<Item>({columns, items}: Props<Item>) {
           accessible
           role="row"
           style={rowIndex % 2 === 0 ? tinted : styles.row}>
-          {columns.map(({cell}, columnIndex) => {
-            const content = cell(item);
+          {columns.map(({renderCell}, columnIndex) => {
+            const content = renderCell(item);
             return (
               <View
                 key={columnIndex}

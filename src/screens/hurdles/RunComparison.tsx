@@ -50,20 +50,23 @@ export function RunComparison({plan, actualS}: Props) {
             {
               title: t('hurdles.hurdle'),
               flex: 1.15,
-              cell: ({point}) =>
+              renderCell: ({point}) =>
                 point > HURDLE_COUNT
                   ? t('hurdles.finish')
                   : format.number(point),
             },
             {
               title: t('common.time'),
-              cell: ({timeS}) => format.number(timeS, 2),
+              renderCell: ({timeS}) => format.number(timeS, 2),
             },
-            {title: t('hurdles.split'), cell: mark => gap(mark.segmentGapS)},
+            {
+              title: t('hurdles.split'),
+              renderCell: mark => gap(mark.segmentGapS),
+            },
             {
               title: t('hurdles.total'),
               flex: 1.15,
-              cell: mark => gap(mark.gapS),
+              renderCell: mark => gap(mark.gapS),
             },
           ]}
         />

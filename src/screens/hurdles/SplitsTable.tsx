@@ -51,7 +51,7 @@ const TableLayout = memo(function SplitsTableLayout() {
         {
           title: t('hurdles.hurdle'),
           flex: 1.15,
-          cell: index =>
+          renderCell: index =>
             index < HURDLE_COUNT
               ? format.number(index + 1)
               : t('hurdles.runIn'),
@@ -60,7 +60,7 @@ const TableLayout = memo(function SplitsTableLayout() {
           title: t('common.distance'),
           flex: 1.35,
           leading: true,
-          cell: index => (
+          renderCell: index => (
             <Text variant="note" style={styles.number}>
               <SegmentValue index={index} field="distM" />
             </Text>
@@ -70,7 +70,7 @@ const TableLayout = memo(function SplitsTableLayout() {
           title: t('hurdles.split'),
           flex: 1.25,
           leading: true,
-          cell: index => (
+          renderCell: index => (
             <>
               <Text variant="note" style={styles.number}>
                 <SegmentValue index={index} field="splitS" />
@@ -84,7 +84,7 @@ const TableLayout = memo(function SplitsTableLayout() {
         {
           title: t('common.time'),
           flex: 0.9,
-          cell: index => (
+          renderCell: index => (
             <Text variant="strong" style={styles.number}>
               <SegmentValue index={index} field="cumS" />
             </Text>
