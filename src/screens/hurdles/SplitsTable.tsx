@@ -4,7 +4,7 @@ import {HURDLE_COUNT, type segmentsOf} from '../../athletics/hurdles';
 import {roundTo} from '../../athletics/marks';
 import {Bar} from '../../components/Bar';
 import {Table} from '../../components/Table';
-import {Text} from '../../components/Text';
+import {Text, type TextVariant} from '../../components/Text';
 import {useLanguage} from '../../contexts/LanguageContext';
 
 /** Speeds differ by a fifth at most, so bars start from here and not from zero. */
@@ -20,17 +20,25 @@ type Segments = ReturnType<typeof segmentsOf>;
 
 const SegmentsContext = createContext<Segments>([]);
 
-function SegmentValue({
-  index,
-  field,
-}: {
+interface ValueProps {
   index: number;
   field: 'distM' | 'splitS' | 'cumS';
-}) {
+}
+
+function SegmentValue({index, field}: ValueProps) {
   const {format} = useLanguage();
   const value = useContext(SegmentsContext)[index]![field];
   return field === 'distM' ? format.metres(value) : format.number(value, 2);
 }
+
+const SegmentText = ({
+  variant,
+  ...value
+}: ValueProps & {variant: TextVariant}) => (
+  <Text variant={variant} style={styles.number}>
+    <SegmentValue {...value} />
+  </Text>
+);
 
 function SpeedBar({index}: {index: number}) {
   const speeds = useContext(SegmentsContext).map(segment => segment.speedMs);
@@ -61,9 +69,7 @@ const TableLayout = memo(function SplitsTableLayout() {
           flex: 1.35,
           leading: true,
           renderCell: index => (
-            <Text variant="note" style={styles.number}>
-              <SegmentValue index={index} field="distM" />
-            </Text>
+            <SegmentText variant="note" index={index} field="distM" />
           ),
         },
         {
@@ -72,9 +78,7 @@ const TableLayout = memo(function SplitsTableLayout() {
           leading: true,
           renderCell: index => (
             <>
-              <Text variant="note" style={styles.number}>
-                <SegmentValue index={index} field="splitS" />
-              </Text>
+              <SegmentText variant="note" index={index} field="splitS" />
               <View style={styles.bar}>
                 <SpeedBar index={index} />
               </View>
@@ -85,9 +89,7 @@ const TableLayout = memo(function SplitsTableLayout() {
           title: t('common.time'),
           flex: 0.9,
           renderCell: index => (
-            <Text variant="strong" style={styles.number}>
-              <SegmentValue index={index} field="cumS" />
-            </Text>
+            <SegmentText variant="strong" index={index} field="cumS" />
           ),
         },
       ]}

@@ -52,24 +52,22 @@ export async function speakOrSilence(run: Run, line: Line) {
 }
 
 /** Plays a cue to its end, and gives the time at which it began. */
-export async function playCue(run: Run, cue: Cue): Promise<number> {
+export async function playCue(
+  run: Run,
+  cue: Cue,
+  onError: () => unknown = run.failToSound,
+): Promise<number> {
   const beganAt = run.clock.now();
   await unlessOverdue(
     run.clock,
     beganAt + SOUND_DUE_MS,
-    run.act(() => run.device.cues.play(cue)).catch(run.failToSound),
+    run.act(() => run.device.cues.play(cue)).catch(onError),
   );
   return beganAt;
 }
 
-/** Plays the recall to its end. A playback error does not change the verdict. */
-export async function playRecall(run: Run) {
-  await unlessOverdue(
-    run.clock,
-    run.clock.now() + SOUND_DUE_MS,
-    run.act(() => run.device.cues.play('recall')).catch(() => {}),
-  );
-}
+/** A playback error does not abort the run, because the verdict is already known. */
+export const playRecall = (run: Run) => playCue(run, 'recall', () => {});
 
 /** Speaks a command, or else beeps it, and gives the time at which it began. */
 export async function command(
